@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+
+const missionParticipationSchema = z.object({
+  eventId: idSchema,
+  userId: idSchema,
+  applianceIds: z.array(idSchema),
+  optedOut: z.boolean(),
+  prevSetTemps: z.array(
+    z.object({ applianceId: idSchema, tempC: z.int(), adjustedTempC: z.int() }),
+  ),
+  /** Null until the outcome is known. */
+  achieved: z.boolean().nullable(),
+  /** Why `achieved` is false. */
+  reason: z
+    .enum(['overridden', 'opted_out', 'no_units', 'units_off', 'hub_offline', 'cancelled'])
+    .nullable(),
+});
+export type MissionParticipation = z.infer<typeof missionParticipationSchema>;
+
+const missionEventSchema = z.object({
+  id: idSchema,
+  startAt: timestampSchema,
+  endAt: timestampSchema,
+  offsetC: z.int(),
+  status: z.enum(['upcoming', 'active', 'ended']),
+  participation: missionParticipationSchema.nullable(),
+});
+export type MissionEvent = z.infer<typeof missionEventSchema>;
+
+export const missionOverviewSchema = z.object({
+  missionOptIn: z.boolean(),
+  /** The user's own air conditioners. */
+  units: z.array(z.object({ applianceId: idSchema, included: z.boolean() })),
+  /** Upcoming and active events, and the ended ones that the user has a result for, by start. */
+  events: z.array(missionEventSchema),
+});
+export type MissionOverview = z.infer<typeof missionOverviewSchema>;
