@@ -1,0 +1,30 @@
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+import { ApiError } from './api-error';
+import { sendError } from './error-handler';
+
+const MAX_BODY_BYTES = 512 * 1024;
+
+export function createHttpServer(settings: Settings): FastifyInstance {
+  const http = Fastify({
+    logger: { level: settings.LOG_LEVEL },
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    frameworkErrors: sendError,
+  });
+  if (settings.CORS_ORIGINS.length > 0) {
+    void http.register(cors, {
+      origin: settings.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: 7200,
+    });
+  }
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is no such route.');
+  });
+  return http;
+}

@@ -1,0 +1,24 @@
+import type { Notice, PushRegistration } from '@hearthbeam/contract';
+import type { Transaction } from '../db/transaction';
+
+export interface NoticeRequest extends Pick<Notice, 'topic' | 'title' | 'body' | 'link'> {
+  userId: string;
+  /** A user gets at most one notice per key. */
+  deduplicationKey: string;
+  /** No push is delivered after this time. */
+  staleAt: Date;
+}
+
+export interface NoticeService {
+  /** Stores the notices, and delivers them once `transaction` commits. */
+  createNotices(transaction: Transaction, requests: readonly NoticeRequest[]): Promise<void>;
+}
+
+export interface PushSender {
+  /** Rejects on a failure that is worth retrying. */
+  sendPush(
+    registration: PushRegistration,
+    notice: Notice,
+    staleAt: Date,
+  ): Promise<'sent' | 'skipped' | 'token_invalid'>;
+}
