@@ -19,21 +19,19 @@ export const hubSchema = z.object({
 });
 export type Hub = z.infer<typeof hubSchema>;
 
-const MAX_SSID_BYTES = 32;
+/** 802.11 limits network names and passphrases in bytes, not characters. */
+function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
 
 /** Validated on the phone only. Spaces are significant in both fields, so neither is trimmed. */
 export const wifiCredentialsSchema = z.object({
   ssid: z
     .string()
     .min(1, 'Enter the network name.')
-    .refine(
-      ssid => new TextEncoder().encode(ssid).length <= MAX_SSID_BYTES,
-      'That is too long for a network name.',
-    ),
-  password: z
-    .string()
-    .refine(
-      password => password === '' || (password.length >= 8 && password.length <= 63),
-      'A Wi-Fi password has 8 to 63 characters.',
-    ),
+    .refine(ssid => countUtf8Bytes(ssid) <= 32, 'That is too long for a network name.'),
+  password: z.string().refine(password => {
+    const byteCount = countUtf8Bytes(password);
+    return byteCount === 0 || (byteCount >= 8 && byteCount <= 63);
+  }, 'A Wi-Fi password has 8 to 63 characters.'),
 });
