@@ -40,6 +40,20 @@ const FORBIDDEN_IMPORTS = [
   },
 ];
 
+/** Typed and present in browsers, but missing from React Native's runtime. */
+const MISSING_ON_PHONES = {
+  Intl: [
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  AbortSignal: ['any', 'timeout'],
+};
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', '.dev', 'test-results', '**/node_modules']),
   js.configs.recommended,
@@ -80,6 +94,17 @@ export default defineConfig(
   {
     files: ['*.config.js', '**/*.cjs', 'test/app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['App.tsx', '{src,packages/contract/src}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(MISSING_ON_PHONES).flatMap(([object, properties]) =>
+          properties.map(property => ({ object, property })),
+        ),
+      ],
+    },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 );
