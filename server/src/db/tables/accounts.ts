@@ -1,5 +1,5 @@
 import type { NoticeTopic } from '@hearthbeam/contract';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 export interface AccountTables {
   users: {
@@ -12,4 +12,39 @@ export interface AccountTables {
     createdAt: Date;
   };
   homes: { id: string; ownerId: string; name: string; rooms: Generated<string[]> };
+  sessions: {
+    id: string;
+    userId: string;
+    tokenHash: string;
+    deviceName: string;
+    createdAt: Date;
+    lastUsedAt: Date;
+  };
+  signInCodes: {
+    id: string;
+    email: string;
+    /** Null until the mail job has generated the code. */
+    codeHash: string | null;
+    failedAttemptCount: number;
+    expiresAt: Date;
+  };
+  passkeys: {
+    id: string;
+    userId: string;
+    credentialId: string;
+    publicKey: Buffer;
+    /** pg reads a bigint as a string. */
+    signatureCount: ColumnType<string, number, number>;
+    name: string;
+    createdAt: Date;
+    lastUsedAt: Date | null;
+  };
+  passkeyChallenges: {
+    id: string;
+    /** The enrolling user, or null for a sign-in. */
+    userId: string | null;
+    challenge: string;
+    expiresAt: Date;
+  };
+  rateLimits: { subject: string; name: string; network: string; hitCount: number; resetsAt: Date };
 }
