@@ -1,4 +1,4 @@
-/** The decisions of `firmware/hub_logic.h`, for the simulated hub. Both run one case table. */
+/** The decisions of the firmware's `hub_logic.h`. One case table tests both. */
 
 export const MAX_PAYLOAD_BYTES = 8192;
 const MAX_ID_LENGTH = 40;
