@@ -66,6 +66,6 @@ export const devicesMigration = `
   );
   create unique index commands_client_id on commands (user_id, client_id, target_index);
   create index commands_history on commands (appliance_id, sequence_number);
-  create index commands_pending on commands (hub_id, sequence_number)
+  create index commands_pending on commands (hub_id, status, sequence_number)
     where status in ('queued', 'sent');
 `;
