@@ -4,16 +4,26 @@ import { idSchema, timestampSchema } from './common';
 const missionParticipationSchema = z.object({
   eventId: idSchema,
   userId: idSchema,
+  /** The units taking part. One that is overridden or left out is removed. */
   applianceIds: z.array(idSchema),
   optedOut: z.boolean(),
+  /** The temperatures of each unit in `applianceIds` whose adjustment was acked. */
   prevSetTemps: z.array(
     z.object({ applianceId: idSchema, tempC: z.int(), adjustedTempC: z.int() }),
   ),
   /** Null until the outcome is known. */
   achieved: z.boolean().nullable(),
-  /** Why `achieved` is false. */
+  /** Why `achieved` is false. `missed` means that the server was down for the whole event. */
   reason: z
-    .enum(['overridden', 'opted_out', 'no_units', 'units_off', 'hub_offline', 'cancelled'])
+    .enum([
+      'overridden',
+      'opted_out',
+      'no_units',
+      'units_off',
+      'hub_offline',
+      'cancelled',
+      'missed',
+    ])
     .nullable(),
 });
 export type MissionParticipation = z.infer<typeof missionParticipationSchema>;
