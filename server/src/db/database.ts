@@ -16,7 +16,12 @@ export function connectDatabase(
   databaseUrl: string,
   onConnectionError: (error: Error) => void,
 ): DatabaseConnection {
-  const pool = new pg.Pool({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    ...CONNECTION_OPTIONS,
+    // Releases the locks of a replica that freezes inside a transaction.
+    idle_in_transaction_session_timeout: 15_000,
+  });
   // The pool emits an idle client's error and a checked-out client emits its own. Either one ends
   // the process if it has no listener.
   pool.on('error', onConnectionError);

@@ -8,6 +8,7 @@ import type { Authenticate, Caller } from '../http/api';
 export interface LiveEvents {
   publish(userIds: readonly string[], event: LiveEvent): void;
   invalidate(userIds: readonly string[], ...resources: LiveResource[]): void;
+  invalidateAll(resource: LiveResource): void;
   disconnectSessions(sessionIds: readonly string[]): void;
 }
 
@@ -29,6 +30,7 @@ export function createLiveEvents(
     },
   );
   const eventTopic = bus.openTopic<[userId: string, event: LiveEvent]>('live-event');
+  const broadcastTopic = bus.openTopic<LiveEvent>('live-broadcast');
   const sessionEndTopic = bus.openTopic<string>('live-session-end');
   const pendingEventsByUserId = new Map<string, LiveEvent[]>();
 
@@ -58,6 +60,7 @@ export function createLiveEvents(
     events.push(event);
     pendingEventsByUserId.set(userId, events);
   });
+  broadcastTopic.subscribe(event => io.emit(LIVE_EVENTS_NAME, [event]));
   sessionEndTopic.subscribe(sessionId => io.in(sessionId).disconnectSockets(true));
   // Events and sign-outs may have been missed. Each phone reconnects, authenticates and refetches.
   bus.onReconnect(() => io.sockets.sockets.forEach(socket => socket.conn.close()));
@@ -75,6 +78,7 @@ export function createLiveEvents(
     invalidate(userIds, ...resources) {
       for (const resource of resources) publish(userIds, { type: 'invalidate', resource });
     },
+    invalidateAll: resource => broadcastTopic.publish({ type: 'invalidate', resource }),
     disconnectSessions(sessionIds) {
       for (const sessionId of sessionIds) sessionEndTopic.publish(sessionId);
     },

@@ -18,7 +18,7 @@ export function deriveSetTemperature(
   const setTempC = mission
     ? getMissionTarget(storedTempC, mode, mission.offsetC, range)
     : storedTempC;
-  return { ...settings, setTempC };
+  return { ...settings, setTempC, modeTemps: { ...settings.modeTemps, [mode]: storedTempC } };
 }
 
 function createTransmission(previous: ApplianceSettings, next: ApplianceSettings): Transmission {
