@@ -1,0 +1,48 @@
+import { createByteSum } from '../checks';
+import { selectBit, selectBits, selectBytes } from '../fields';
+import type { AcFormat } from '../format';
+import { createDistanceSymbols, createPulseWire } from '../wire/pulse-wire';
+
+const TEMPERATURE = selectBits(7, 0, 4);
+const HALF_DEGREE = selectBit(7, 4);
+const MODE_DETAIL = selectBits(8, 0, 3);
+const BEEP_COUNT = selectBits(9, 6, 2);
+const CLOCK_AND_TIMERS = selectBytes(10, 4);
+
+const mitsubishi: AcFormat = {
+  id: 'mitsubishi',
+  wire: createPulseWire({
+    symbols: createDistanceSymbols(430, 420, 1270),
+    sections: [{ header: [3400, 1700], data: selectBytes(0, 18) }],
+    gapUs: 13_000,
+    copyCount: 2,
+  }),
+  templates: ['23cb260100 000000 3040', '23cb260100 000000 c040', '23cb260100 000000 0040'],
+  signature: [selectBytes(0, 5)],
+  power: { kind: 'state', field: selectBit(5, 5), on: 1, off: 0 },
+  mode: { field: selectBits(6, 3, 3), codes: { heat: 1, dry: 2, cool: 3, auto: 4, fan: 7 } },
+  modeRules: {
+    cool: { fixed: [[MODE_DETAIL, 6]] },
+    heat: { fixed: [[MODE_DETAIL, 0]] },
+    auto: { fixed: [[MODE_DETAIL, 6]] },
+    dry: {
+      fixed: [
+        [MODE_DETAIL, 2],
+        [TEMPERATURE, 8],
+      ],
+    },
+    fan: {
+      fixed: [
+        [MODE_DETAIL, 0],
+        [TEMPERATURE, 8],
+      ],
+    },
+  },
+  temperature: { field: TEMPERATURE, range: [16, 31], encode: degrees => degrees - 16 },
+  fan: { field: selectBits(9, 0, 3), auto: 0, speeds: [5, 1, 2, 3, 4] },
+  swing: { field: selectBits(9, 3, 3), on: 7, off: 0 },
+  transient: [HALF_DEGREE, BEEP_COUNT, CLOCK_AND_TIMERS],
+  checks: [createByteSum(0, 17)],
+};
+
+export const MITSUBISHI_FORMATS = [mitsubishi];
