@@ -12,8 +12,7 @@ export const accountsMigration = `
   create table homes (
     id text primary key,
     owner_id text not null unique references users on delete cascade,
-    name text not null,
-    rooms text[] not null default '{}'
+    name text not null
   );
 
   create table sessions (

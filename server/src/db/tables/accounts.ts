@@ -11,7 +11,7 @@ export interface AccountTables {
     mutedNoticeTopics: Generated<NoticeTopic[]>;
     createdAt: Date;
   };
-  homes: { id: string; ownerId: string; name: string; rooms: Generated<string[]> };
+  homes: { id: string; ownerId: string; name: string };
   sessions: {
     id: string;
     userId: string;
