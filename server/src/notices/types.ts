@@ -3,6 +3,8 @@ import type { Transaction } from '../db/transaction';
 
 export interface NoticeRequest extends Pick<Notice, 'topic' | 'title' | 'body' | 'link'> {
   userId: string;
+  /** Another user whom the text names. The notice is deleted with their account. */
+  senderId?: string;
   /** A user gets at most one notice per key. */
   deduplicationKey: string;
   /** No push is delivered after this time. */
@@ -10,7 +12,10 @@ export interface NoticeRequest extends Pick<Notice, 'topic' | 'title' | 'body' |
 }
 
 export interface NoticeService {
-  /** Stores the notices, and delivers them once `transaction` commits. */
+  /**
+   * Stores the notices, and delivers them once `transaction` commits. A notice on a topic that its
+   * user has switched off only appears in the inbox.
+   */
   createNotices(transaction: Transaction, requests: readonly NoticeRequest[]): Promise<void>;
 }
 
