@@ -1,0 +1,56 @@
+import { NOTICE_TOPICS, routes } from '@hearthbeam/contract';
+import type { ServerContext } from '../context';
+import { runTransaction, type Transaction } from '../db/transaction';
+import { lockHome } from '../homes/lock-home';
+import { ApiError } from '../http/api-error';
+import { isActiveAt, listParticipantIds } from '../sharing/share-queries';
+import { deleteAccount, type DeletionDependencies } from './delete-account';
+import { findTimeZone } from './time-zones';
+import { requireUser } from './users';
+
+interface AccountDependencies extends DeletionDependencies {
+  /** Runs once the new zone is stored, in the same transaction. */
+  onTimeZoneChanged(transaction: Transaction, ownerId: string): Promise<void>;
+}
+
+export function registerAccountRoutes(
+  { api, db, clock, live }: ServerContext,
+  dependencies: AccountDependencies,
+): void {
+  api.handle(routes.getAccount, ({ userId }) => requireUser(db, userId));
+
+  api.handle(routes.updateAccount, ({ userId, body }) =>
+    runTransaction(db, async transaction => {
+      await lockHome(transaction, userId);
+      const user = await requireUser(transaction.db, userId);
+      const displayName = body.displayName ?? user.displayName;
+      const timeZone = body.timeZone ? findTimeZone(body.timeZone) : user.timeZone;
+      if (!timeZone)
+        throw new ApiError('invalid_input', 'Choose a time zone from the list.', 'timeZone');
+      const noticeSettings = { ...user.noticeSettings, ...body.noticeSettings };
+      const mutedNoticeTopics = NOTICE_TOPICS.filter(topic => !noticeSettings[topic]);
+
+      await transaction.db
+        .updateTable('users')
+        .set({ displayName, timeZone, mutedNoticeTopics })
+        .where('id', '=', userId)
+        .execute();
+      transaction.afterCommit(() => live.invalidate([userId], 'account'));
+      if (timeZone !== user.timeZone) await dependencies.onTimeZoneChanged(transaction, userId);
+      if (timeZone !== user.timeZone || displayName !== user.displayName) {
+        const participantIds = await listParticipantIds(transaction.db, eb =>
+          eb('shares.ownerId', '=', userId).and(isActiveAt(clock.now())(eb)),
+        );
+        transaction.afterCommit(() =>
+          live.invalidate([userId, ...participantIds], 'homes', 'shares'),
+        );
+      }
+      return { ...user, displayName, timeZone, noticeSettings };
+    }),
+  );
+
+  api.handle(routes.deleteAccount, async ({ userId }) => {
+    await runTransaction(db, transaction => deleteAccount(transaction, userId, dependencies));
+    return {};
+  });
+}
