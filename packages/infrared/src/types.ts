@@ -21,3 +21,12 @@ export interface AcMatch extends Candidate {
 export interface KeyMatch extends Candidate {
   key: KeyRole;
 }
+
+/** The code sets of one appliance type. */
+export interface TypeLibrary {
+  /** Unsorted, and possibly with several spellings of one brand. */
+  brands: readonly string[];
+  /** Returns groups of sets that share a power code. Groups and their sets come likeliest first. */
+  groupByPowerCode(brand: string): Candidate[][];
+  identify(timings: number[], brand: string): (AcMatch | KeyMatch)[];
+}

@@ -1,0 +1,46 @@
+import { decodeKeyCodes } from '../keys/decode';
+import { isSameKeyCode, type KeyCode } from '../keys/protocol';
+import { containsTimingsAt, splitSections } from '../timings';
+
+/** Shorter sections are noise or a held key's repeat bursts. */
+const MIN_SECTION_LENGTH = 7;
+/** No remote sends more different sections in one press. This bounds the cost of comparing noise. */
+const MAX_SECTION_COUNT = 8;
+
+interface Section {
+  timings: number[];
+  code: KeyCode | undefined;
+}
+
+function isSameSection(left: Section, right: Section): boolean {
+  if (left.code && right.code && isSameKeyCode(left.code, right.code)) return true;
+  return (
+    left.timings.length === right.timings.length &&
+    containsTimingsAt(left.timings, 0, right.timings)
+  );
+}
+
+/** Returns the sections of a press without noise, repeats, or a repeat that was cut short. */
+function listDistinctSections(timings: readonly number[]): Section[] {
+  const sections: Section[] = [];
+  for (const section of splitSections(timings)) {
+    if (sections.length === MAX_SECTION_COUNT) break;
+    if (section.length < MIN_SECTION_LENGTH) continue;
+    if (sections.some(earlier => containsTimingsAt(earlier.timings, 0, section))) continue;
+    sections.push({ timings: section, code: decodeKeyCodes(section)[0] });
+  }
+  return sections;
+}
+
+/** Whether `timings` holds a frame, and not just noise or a held key's repeat bursts. */
+export function containsFrame(timings: readonly number[]): boolean {
+  return splitSections(timings).some(section => section.length >= MIN_SECTION_LENGTH);
+}
+
+/** Whether `heard` holds every section of `press`, whatever the repeat counts and toggle bits. */
+export function containsPress(heard: readonly number[], press: readonly number[]): boolean {
+  const pressSections = listDistinctSections(press);
+  if (pressSections.length === 0) return containsTimingsAt(heard, 0, press);
+  const heardSections = listDistinctSections(heard);
+  return pressSections.every(section => heardSections.some(other => isSameSection(section, other)));
+}
