@@ -81,7 +81,14 @@ export default defineConfig(
     files: ['App.tsx', '{src,server/src,packages/*/src,dev,scripts,bench}/**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: {
-      parserOptions: { project: ['tsconfig.node.json', 'tsconfig.json', 'dev/tsconfig.json'] },
+      parserOptions: {
+        project: [
+          'tsconfig.node.json',
+          'tsconfig.json',
+          'dev/tsconfig.json',
+          'dev/web/tsconfig.json',
+        ],
+      },
     },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -3,7 +3,7 @@ export * from './routes';
 export * from './routes/route';
 export * from './rules/appliance-defaults';
 export type { CommandPlan, ControlledAppliance, Transmission } from './rules/command-plan';
-export { hasLevelControl } from './rules/key-control';
+export { applyKeyPress, hasLevelControl } from './rules/key-control';
 export * from './rules/plan-command';
 export * from './rules/run-result';
 export * from './rules/temperature';
