@@ -1,10 +1,8 @@
 import type { ApplianceType, Capabilities, KeyRole } from '@hearthbeam/contract';
-import { getAcCapabilities, getAcProtocolName, identifyAc } from './ac';
-import { decodeKeyCodes } from './keys/decode';
+import { getAcCapabilities, getAcProtocolName } from './ac';
 import { encodePress } from './keys/encode';
 import { findPowerKey, findSecondKey, listKeys, parseKeySetId } from './keys/key-set';
-import { isSameKeyCode } from './keys/protocol';
-import type { AcMatch, Frame, KeyMatch } from './types';
+import type { Frame } from './types';
 
 /** Returns null for a malformed id. */
 export function getCapabilities(codeSet: string): Capabilities | null {
@@ -32,19 +30,4 @@ export function getTestKeys(codeSet: string): Record<'power' | 'secondKey', KeyR
     power: findPowerKey(keySet)?.role ?? null,
     secondKey: findSecondKey(keySet)?.role ?? null,
   };
-}
-
-/** Returns what an appliance of `codeSet` would understand from `timings`, or null for nothing. */
-export function decodeForCodeSet(codeSet: string, timings: number[]): AcMatch | KeyMatch | null {
-  const keySet = parseKeySetId(codeSet);
-  if (!keySet) {
-    const protocol = getAcProtocolName(codeSet);
-    const match = identifyAc(timings).find(candidate => candidate.protocol === protocol);
-    return match ? { ...match, codeSet } : null;
-  }
-  const heardCodes = decodeKeyCodes(timings);
-  const key = listKeys(keySet).find(({ code }) =>
-    heardCodes.some(heard => isSameKeyCode(heard, code)),
-  );
-  return key ? { codeSet, protocol: key.code.protocol.name, key: key.role } : null;
 }

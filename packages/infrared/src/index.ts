@@ -1,15 +1,14 @@
 export { renderAc } from './ac';
-export {
-  decodeForCodeSet,
-  getCapabilities,
-  getTestKeys,
-  isCodeSetOfType,
-  renderKey,
-} from './code-sets';
-export { createFrame, IrCodeError } from './learned/frame-limits';
+export { normalizeBrand } from './brands';
+export { getCapabilities, getTestKeys, isCodeSetOfType, renderKey } from './code-sets';
+export { convertToCodeSet, inferTypeFromSignals } from './flipper/code-set';
+export { FlipperFileError, parseFlipperFile, type FlipperFile } from './flipper/parse-file';
+export { decodeForCodeSet, HeardSignal, matchesLearnedKey } from './heard-signal';
+export { IrCodeError } from './learned/frame-limits';
 export { formatIrCode, parseIrCode } from './learned/ir-code';
-export { matchesLearnedKey, renderLearnedKey } from './learned/learned-key';
+export { createLearnedFrame, renderLearnedKey } from './learned/learned-key';
 export { containsFrame, containsPress } from './learned/same-press';
 export { createCodeLibrary, identifyFrame, listBrands, listCandidates } from './library';
 export type { CodeLibrary, ImportedCodeSet } from './library';
+export { sumDurations } from './timings';
 export type { AcMatch, Candidate, Frame, KeyMatch } from './types';

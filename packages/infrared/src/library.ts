@@ -9,6 +9,8 @@ import { RELATED_BRANDS } from './keys/tables/related-brands';
 import type { AcMatch, Candidate, KeyMatch, TypeLibrary } from './types';
 
 const CANDIDATE_COUNT = 5;
+/** In bundled remotes. It is enough to bring an imported set into its brand's candidates. */
+const IMPORTED_SET_WEIGHT = 2;
 
 /** A code set that a server has beyond the bundled ones. */
 export interface ImportedCodeSet {
@@ -58,7 +60,7 @@ function createTypeLibrary(type: ApplianceType, imported: readonly ImportedCodeS
   if (type === 'ac') return createAcLibrary(imported);
   const importedRows = imported.flatMap(({ brand, codeSet }) => {
     const keySet = parseKeySetId(codeSet);
-    return keySet ? { keySet, remoteCounts: new Map([[brand, 1]]) } : [];
+    return keySet ? { keySet, remoteCounts: new Map([[brand, IMPORTED_SET_WEIGHT]]) } : [];
   });
   return createKeyLibrary([...loadBundledRows(type), ...importedRows], RELATED_BRANDS[type] ?? {});
 }

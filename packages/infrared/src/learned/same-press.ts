@@ -37,10 +37,19 @@ export function containsFrame(timings: readonly number[]): boolean {
   return splitSections(timings).some(section => section.length >= MIN_SECTION_LENGTH);
 }
 
-/** Whether `heard` holds every section of `press`, whatever the repeat counts and toggle bits. */
-export function containsPress(heard: readonly number[], press: readonly number[]): boolean {
-  const pressSections = listDistinctSections(press);
-  if (pressSections.length === 0) return containsTimingsAt(heard, 0, press);
+export type PressMatcher = (press: readonly number[]) => boolean;
+
+/** Returns a test of whether `heard` holds every section of a press, whatever the repeats and toggle bits. */
+export function createPressMatcher(heard: readonly number[]): PressMatcher {
   const heardSections = listDistinctSections(heard);
-  return pressSections.every(section => heardSections.some(other => isSameSection(section, other)));
+  return press => {
+    const sections = listDistinctSections(press);
+    if (sections.length === 0)
+      return heard.length === press.length && containsTimingsAt(heard, 0, press);
+    return sections.every(section => heardSections.some(other => isSameSection(section, other)));
+  };
+}
+
+export function containsPress(heard: readonly number[], press: readonly number[]): boolean {
+  return createPressMatcher(heard)(press);
 }

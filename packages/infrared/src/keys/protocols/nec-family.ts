@@ -19,7 +19,10 @@ export const NEC = defineNecVariant('nec', [
   ...CHECKED_COMMAND,
 ]);
 
-const NEC_EXTENDED = defineNecVariant('necx', [{ field: 'address', bits: 16 }, ...CHECKED_COMMAND]);
+export const NEC_EXTENDED = defineNecVariant('necx', [
+  { field: 'address', bits: 16 },
+  ...CHECKED_COMMAND,
+]);
 
 export const NEC_32 = defineNecVariant('nec32', [
   { field: 'address', bits: 16 },
