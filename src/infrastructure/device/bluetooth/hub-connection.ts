@@ -10,7 +10,6 @@ import type { GattClient } from './gatt-client';
 import {
   CHARACTERISTICS,
   CHUNK_BYTES,
-  COMMAND_BUFFER_RESET,
   decodeNetworkList,
   encodeWifiSettings,
   IMPROV_ERROR,
@@ -45,6 +44,14 @@ async function pollUntil(
 
 async function isEncrypted(gatt: GattClient): Promise<boolean> {
   return (await gatt.readByte(CHARACTERISTICS.secure)) === 1;
+}
+
+async function waitForEncryption(gatt: GattClient): Promise<void> {
+  // The hub disconnects when encryption fails, for example if the user declines the system's prompt.
+  const isSecure = await pollUntil(gatt, ENCRYPTION_TIMEOUT_MS, isEncrypted).catch(() => false);
+  if (!isSecure) {
+    throw new PairingError('encryption_failed');
+  }
 }
 
 async function isAuthorized(gatt: GattClient): Promise<boolean> {
@@ -119,7 +126,6 @@ async function provisionHub(gatt: GattClient, request: ProvisioningRequest): Pro
   if (request.hubId !== null) {
     await claimHub(gatt, request.hubId);
   }
-  await gatt.writeBytes(CHARACTERISTICS.command, COMMAND_BUFFER_RESET);
   await gatt.writeBytes(
     CHARACTERISTICS.command,
     encodeWifiSettings(request.ssid, request.password),
@@ -133,9 +139,7 @@ async function provisionHub(gatt: GattClient, request: ProvisioningRequest): Pro
 export async function openHubConnection(gatt: GattClient): Promise<HubConnection> {
   try {
     await gatt.discoverServices();
-    if (!(await pollUntil(gatt, ENCRYPTION_TIMEOUT_MS, isEncrypted))) {
-      throw new PairingError('encryption_failed');
-    }
+    await waitForEncryption(gatt);
   } catch (error) {
     await gatt.close();
     throw error;

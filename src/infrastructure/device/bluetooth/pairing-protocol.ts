@@ -28,12 +28,6 @@ export const CHUNK_BYTES = 20;
 /** Written to the Networks characteristic to start a scan. Lower values select a page. */
 export const START_NETWORK_SCAN = 255;
 
-/**
- * The hub keeps a partial frame across a disconnect and would prepend it to the next one. Zeros
- * overflow its buffer, which clears it. The longest frame has 80 bytes after its first chunk.
- */
-export const COMMAND_BUFFER_RESET = Buffer.alloc(80);
-
 const WIFI_SETTINGS_COMMAND = 1;
 const NETWORK_HEADER_BYTES = 3;
 

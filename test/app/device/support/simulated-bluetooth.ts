@@ -3,6 +3,9 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { ADVERTISED_SERVICE_UUID, SimulatedPeripheral } from './simulated-peripheral';
 
+// Metro resolves `buffer` to the npm package, whereas Jest would use Node's built-in module.
+jest.mock('buffer', () => jest.requireActual('buffer/'));
+
 export const DEVICE_ID = '0A:B2:C3:00:E5:F8';
 const DEVICE_NOT_CONNECTED = 205;
 const ROUND_TRIP_MS = 30;
