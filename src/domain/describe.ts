@@ -1,0 +1,110 @@
+import {
+  hasLevelControl,
+  type Appliance,
+  type ApplianceSettings,
+  type Command,
+  type CommandAction,
+  type SetParams,
+} from '@hearthbeam/contract';
+import { formatTemperature, type TemperatureUnit } from './format-text';
+import { getFanSpeedLabel, getLevelLabel, KEY_LABELS, MODE_LABELS } from './labels';
+
+/** "On · Cool · 24 °C", "On · Speed 2" or "Off". */
+export function describeState(
+  appliance: Appliance,
+  settings: ApplianceSettings,
+  unit: TemperatureUnit,
+): string {
+  const { power, mode, setTempC, level } = settings;
+  if (!power) return 'Off';
+  return [
+    'On',
+    mode && MODE_LABELS[mode],
+    setTempC !== null && formatTemperature(setTempC, unit),
+    level !== null && hasLevelControl(appliance) && `${getLevelLabel(appliance.type)} ${level}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function describeSettings(
+  params: SetParams,
+  appliance: Appliance | undefined,
+  unit: TemperatureUnit,
+  verb: 'Turn' | 'Turned',
+): string {
+  const { power, mode, setTempC, fanSpeed, swing, level } = params;
+  const fanSpeeds = appliance?.capabilities.ac?.fanSpeeds;
+  const text = [
+    power !== undefined && `${verb} ${power ? 'on' : 'off'}`,
+    mode === 'fan' ? 'fan only' : mode,
+    setTempC !== undefined && formatTemperature(setTempC, unit),
+    fanSpeed !== undefined && `fan ${getFanSpeedLabel(fanSpeed, fanSpeeds).toLowerCase()}`,
+    swing !== undefined && `swing ${swing ? 'on' : 'off'}`,
+    level !== undefined && `${getLevelLabel(appliance?.type).toLowerCase()} ${level}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return power === undefined ? `Set to ${text}` : text;
+}
+
+/** "Turn on, cool, 24 °C" or "Volume up". `appliance` is undefined once it is deleted or revoked. */
+export function describeAction(
+  command: CommandAction,
+  appliance: Appliance | undefined,
+  unit: TemperatureUnit,
+): string {
+  switch (command.action) {
+    case 'set':
+      return describeSettings(command.params, appliance, unit, 'Turn');
+    case 'press':
+      return KEY_LABELS[command.params.key];
+    case 'pressLearned':
+      return (
+        appliance?.learnedKeys.find(key => key.id === command.params.keyId)?.label ?? 'Removed key'
+      );
+    case 'mark':
+      return `Marked as ${command.params.power ? 'on' : 'off'}`;
+    case 'mission':
+      return command.params.adjustment ? 'Eased off' : 'Restored';
+  }
+}
+
+/** A history entry. An acknowledged command reports the values that were sent, after clamping. */
+export function describeCommand(
+  command: Command,
+  appliance: Appliance,
+  unit: TemperatureUnit,
+): string {
+  const { resultState } = command;
+  if (resultState && command.action === 'set') {
+    const params = { ...command.params };
+    if (params.setTempC !== undefined) params.setTempC = resultState.setTempC ?? params.setTempC;
+    if (params.level !== undefined) params.level = resultState.level ?? params.level;
+    return describeSettings(params, appliance, unit, 'Turned');
+  }
+  const text = describeAction(command, appliance, unit);
+  return command.action === 'mission' && resultState?.setTempC
+    ? `${text} to ${formatTemperature(resultState.setTempC, unit)}`
+    : text;
+}
+
+/** Who or what sent `command`, as seen by the user with the id `viewerId`. */
+export function describeOrigin(command: Command, viewerId: string | undefined): string {
+  switch (command.origin) {
+    case 'user':
+      return command.userId === viewerId ? 'You' : (command.originName ?? 'A member');
+    case 'scene':
+      return `Scene${quoteName(command.originName)}`;
+    case 'schedule':
+      return `Schedule${quoteName(command.originName)}`;
+    case 'mission':
+      return 'Energy mission';
+    case 'remote':
+      return 'Original remote';
+  }
+}
+
+function quoteName(name: string | null): string {
+  return name ? ` “${name}”` : '';
+}

@@ -1,0 +1,2 @@
+export { configureApiClient, setAccessToken } from '../../data/api-client';
+export { openLiveConnection } from '../../data/live-connection';

@@ -1,0 +1,6 @@
+import { routes, type Home } from '@hearthbeam/contract';
+import { callApi } from '../../data/api-client';
+
+export async function listHomes(): Promise<Home[]> {
+  return (await callApi(routes.listHomes)).homes;
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SectionProps {
+  title: string;
+  /** Plain text opposite the title. */
+  note?: string;
+  action?: { label: string; onPress: () => void; disabled?: boolean; accessibilityLabel?: string };
+  children?: ReactNode;
+}
+
+/** A heading above cards that are 8 points apart. */
+export function Section({ title, note, action, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View style={[styles.header, action && styles.headerWithAction]}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {note ? (
+          <Text variant="label" color="secondary">
+            {note}
+          </Text>
+        ) : null}
+        {action && (
+          <Touchable
+            aria-label={action.accessibilityLabel}
+            onPress={action.onPress}
+            disabled={action.disabled}
+            style={styles.action}
+          >
+            <Text variant="strong" color="primary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The action's touch target extends into the surrounding space, so headings stay evenly spaced.
+  headerWithAction: { marginTop: -12, marginBottom: -SPACING.sm, marginRight: -SPACING.sm },
+  title: { flex: 1 },
+  action: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.md,
+  },
+});

@@ -1,0 +1,12 @@
+import { SECOND_MS } from '@hearthbeam/contract';
+import { useEffect, useState } from 'react';
+
+/** The current time in milliseconds, updated every `intervalMs`. */
+export function useNow(intervalMs: number = SECOND_MS): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+  return nowMs;
+}

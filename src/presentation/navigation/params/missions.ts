@@ -1,0 +1,3 @@
+export type MissionsStackParamList = {
+  Missions: undefined;
+};

@@ -1,0 +1,7 @@
+import type { SetupParamList } from './setup';
+import type { SharingParamList } from './sharing';
+
+export type ProfileStackParamList = SetupParamList &
+  SharingParamList & {
+    Profile: undefined;
+  };

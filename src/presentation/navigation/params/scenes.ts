@@ -1,0 +1,3 @@
+export type ScenesStackParamList = {
+  Scenes: undefined;
+};

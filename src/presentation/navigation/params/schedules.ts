@@ -1,0 +1,3 @@
+export type SchedulesStackParamList = {
+  Schedules: undefined;
+};

@@ -1,0 +1,3 @@
+export function NoticeHost(): null {
+  return null;
+}

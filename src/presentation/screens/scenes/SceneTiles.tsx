@@ -1,0 +1,3 @@
+export function SceneTiles(): null {
+  return null;
+}

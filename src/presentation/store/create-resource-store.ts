@@ -1,0 +1,116 @@
+import type { LiveResource } from '@hearthbeam/contract';
+import type { z } from 'zod';
+import type { StoreApi, UseBoundStore } from 'zustand';
+import { getErrorMessage } from '../../domain/api-error';
+import { offlineCache } from '../../infrastructure/services/cache.service';
+import { liveEvents, resyncEvents, signOutEvents } from './app-events';
+import { createUserStore } from './create-user-store';
+
+const CACHE_WRITE_DELAY_MS = 250;
+
+export interface ResourceState<Data> {
+  /** Null until the cache or the server has answered. */
+  data: Data | null;
+  /** The message of the last load if it failed. `data` keeps its previous value. */
+  error: string | null;
+  /** Resolves once a load that started after this call has settled. Never rejects. */
+  refresh(): Promise<void>;
+  /** Applies a saved change to `data`. A load in flight may predate the change, so it is repeated. */
+  update(updater: (data: Data) => Data): void;
+}
+
+export type ResourceStore<Data> = UseBoundStore<StoreApi<ResourceState<Data>>>;
+
+interface ResourceOptions<Data> {
+  cacheKey: string;
+  /** Validates the cached value. */
+  schema: z.ZodType<Data>;
+  load(): Promise<Data>;
+  invalidatedBy: LiveResource;
+  /** Merges a loaded value into the current one. By default it replaces it. */
+  reconcile?(current: Data, loaded: Data): Data;
+}
+
+/** The loading state of one resource within one session. */
+interface Loader {
+  isStale: boolean;
+  activeLoad?: Promise<void>;
+  cacheWriteTimer?: ReturnType<typeof setTimeout>;
+}
+
+/**
+ * A store of one server resource. After its first `refresh` it is cached for offline use and
+ * reloads on its live `invalidate` event and on each resync, until sign-out clears it.
+ */
+export function createResourceStore<Data>(options: ResourceOptions<Data>): ResourceStore<Data> {
+  const { cacheKey, schema, load, invalidatedBy, reconcile } = options;
+  let currentLoader: Loader | null = null;
+
+  const store = createUserStore<ResourceState<Data>>((set, get) => ({
+    data: null,
+    error: null,
+    refresh() {
+      if (!currentLoader) {
+        currentLoader = { isStale: true };
+        void restoreFromCache(currentLoader);
+      }
+      currentLoader.isStale = true;
+      return (currentLoader.activeLoad ??= loadUntilFresh(currentLoader));
+    },
+    update(updater) {
+      const { data } = get();
+      if (currentLoader?.activeLoad) currentLoader.isStale = true;
+      if (data === null) return;
+      updateCount += 1;
+      set({ data: updater(data) });
+    },
+  }));
+  let updateCount = 0;
+
+  async function restoreFromCache(loader: Loader): Promise<void> {
+    const data = await offlineCache.readValue(cacheKey, schema);
+    if (loader === currentLoader && store.getState().data === null) store.setState({ data });
+  }
+
+  async function loadUntilFresh(loader: Loader): Promise<void> {
+    while (loader.isStale && loader === currentLoader) {
+      loader.isStale = false;
+      const updateCountAtStart = updateCount;
+      try {
+        const loaded = await load();
+        if (loader !== currentLoader || updateCount !== updateCountAtStart) continue;
+        const { data } = store.getState();
+        store.setState({ data: data && reconcile ? reconcile(data, loaded) : loaded, error: null });
+      } catch (error) {
+        if (loader === currentLoader) store.setState({ error: getErrorMessage(error) });
+      }
+    }
+    loader.activeLoad = undefined;
+  }
+
+  function scheduleCacheWrite(loader: Loader): void {
+    loader.cacheWriteTimer ??= setTimeout(() => {
+      loader.cacheWriteTimer = undefined;
+      if (loader === currentLoader) void offlineCache.writeValue(cacheKey, store.getState().data);
+    }, CACHE_WRITE_DELAY_MS);
+  }
+
+  function refreshIfInUse(): void {
+    if (currentLoader) void store.getState().refresh();
+  }
+
+  store.subscribe((state, previous) => {
+    if (currentLoader && state.data !== previous.data) scheduleCacheWrite(currentLoader);
+  });
+  liveEvents.subscribe(events => {
+    if (events.some(event => event.type === 'invalidate' && event.resource === invalidatedBy)) {
+      refreshIfInUse();
+    }
+  });
+  resyncEvents.subscribe(refreshIfInUse);
+  signOutEvents.subscribe(() => {
+    clearTimeout(currentLoader?.cacheWriteTimer);
+    currentLoader = null;
+  });
+  return store;
+}

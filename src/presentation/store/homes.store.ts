@@ -1,0 +1,55 @@
+import { homeSchema, type Appliance, type ApplianceState, type Home } from '@hearthbeam/contract';
+import { useMemo } from 'react';
+import { z } from 'zod';
+import {
+  applyApplianceStates,
+  applyHubStatus,
+  indexAppliances,
+  reconcileHomes,
+} from '../../domain/homes';
+import { listHomes } from '../../infrastructure/services/homes.service';
+import { liveEvents } from './app-events';
+import { createResourceStore } from './create-resource-store';
+
+/** The user's own home first, then the homes that share appliances with them. */
+export const useHomesStore = createResourceStore({
+  cacheKey: 'homes',
+  schema: z.array(homeSchema),
+  load: listHomes,
+  invalidatedBy: 'homes',
+  reconcile: reconcileHomes,
+});
+
+export function useOwnHome(): Home | undefined {
+  return useHomesStore(({ data }) => data?.[0]);
+}
+
+export function useAppliance(applianceId: string): Appliance | undefined {
+  return useHomesStore(({ data }) => (data ? indexAppliances(data).get(applianceId) : undefined));
+}
+
+/** Owned and shared appliances. The caller re-renders whenever any of them changes. */
+export function useAppliances(): Appliance[] {
+  const homes = useHomesStore(state => state.data);
+  return useMemo(() => homes?.flatMap(home => home.appliances) ?? [], [homes]);
+}
+
+/** States are versioned, so unlike `update` this does not need to repeat a load in flight. */
+export function storeApplianceStates(states: ApplianceState[]): void {
+  if (states.length === 0) return;
+  useHomesStore.setState(({ data }) => ({ data: data && applyApplianceStates(data, states) }));
+}
+
+liveEvents.subscribe(events => {
+  const states: ApplianceState[] = [];
+  for (const event of events) {
+    if (event.type === 'state') {
+      states.push(event.state);
+    } else if (event.type === 'command' && event.command.resultState) {
+      states.push(event.command.resultState);
+    } else if (event.type === 'hubStatus') {
+      useHomesStore.getState().update(homes => applyHubStatus(homes, event.hubId, event.status));
+    }
+  }
+  storeApplianceStates(states);
+});

@@ -1,0 +1,67 @@
+import { create } from 'zustand';
+import * as authService from '../../infrastructure/services/auth.service';
+import { offlineCache } from '../../infrastructure/services/cache.service';
+import { setAccessToken } from '../../infrastructure/services/connection.service';
+import { useAccountStore } from './account.store';
+import { signOutEvents } from './app-events';
+import { getDeviceServices } from './device-services';
+import { startSync } from './start-sync';
+
+interface SessionState {
+  /** `expired` is signed out because the server refused the token. */
+  status: 'restoring' | 'signedIn' | 'signedOut' | 'expired';
+}
+
+export const useSessionStore = create<SessionState>(() => ({ status: 'restoring' }));
+
+let stopSync: (() => void) | undefined;
+
+/** Needs no network, so that starting offline keeps the user signed in. */
+export function openSession(token: string): void {
+  stopSync?.();
+  setAccessToken(token);
+  stopSync = startSync(getDeviceServices().apiUrl, token);
+  void useAccountStore.getState().refresh();
+  useSessionStore.setState({ status: 'signedIn' });
+}
+
+/** Stops all network activity and resets the stores. The stored token and cache remain. */
+export function closeSession(status: Exclude<SessionState['status'], 'signedIn'>): void {
+  stopSync?.();
+  stopSync = undefined;
+  setAccessToken(null);
+  useSessionStore.setState({ status });
+  signOutEvents.emit();
+}
+
+/** Removes the session and all of the user's data from this phone, without calling the server. */
+export async function clearSession(status: 'signedOut' | 'expired' = 'signedOut'): Promise<void> {
+  closeSession(status);
+  await Promise.all([offlineCache.clear(), getDeviceServices().tokenStore.clearToken()]);
+}
+
+/** Signs out on this phone even when the server cannot be reached. */
+export async function signOut(): Promise<void> {
+  await authService.revokeCurrentSession().catch(() => undefined);
+  await clearSession();
+}
+
+async function completeSignIn(token: string): Promise<void> {
+  // A cache can outlive its token, for example when the keychain entry becomes unreadable.
+  await offlineCache.clear();
+  await getDeviceServices().tokenStore.writeToken(token);
+  openSession(token);
+}
+
+export const { requestSignInCode } = authService;
+
+export async function signInWithCode(email: string, code: string): Promise<void> {
+  const { token } = await authService.verifySignInCode(email, code, getDeviceServices().deviceName);
+  await completeSignIn(token);
+}
+
+export async function signInWithPasskey(): Promise<void> {
+  const { passkeys, deviceName } = getDeviceServices();
+  const result = await authService.verifyPasskey(passkeys, deviceName);
+  if (result) await completeSignIn(result.token);
+}

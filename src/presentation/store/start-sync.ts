@@ -1,0 +1,45 @@
+import { SECOND_MS } from '@hearthbeam/contract';
+import { AppState } from 'react-native';
+import { openLiveConnection } from '../../infrastructure/services/connection.service';
+import { useAccountStore } from './account.store';
+import { liveEvents, resyncEvents } from './app-events';
+import { selectIsOffline, useConnectionStore } from './connection.store';
+
+const PROBE_INTERVAL_MS = 2 * SECOND_MS;
+/** How often resources reload while the live connection is down. */
+const RESYNC_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Keeps the stores current for one session. Returns the function that stops it. */
+export function startSync(baseUrl: string, token: string): () => void {
+  const connection = openLiveConnection({
+    baseUrl,
+    token,
+    onEvents: liveEvents.emit,
+    onConnect: resyncEvents.emit,
+  });
+  const unsubscribeFromConnection = useConnectionStore.subscribe((state, previous) => {
+    const hasNetworkReturned = state.isDeviceOnline && !previous.isDeviceOnline;
+    const hasServerReturned = state.isServerReachable && !previous.isServerReachable;
+    if (hasNetworkReturned || hasServerReturned) resyncEvents.emit();
+  });
+  const appStateSubscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') resyncEvents.emit();
+  });
+  const probeTimer = setInterval(() => {
+    if (AppState.currentState === 'background') return;
+    if (!useConnectionStore.getState().isServerReachable) void useAccountStore.getState().refresh();
+  }, PROBE_INTERVAL_MS);
+  const resyncTimer = setInterval(() => {
+    if (AppState.currentState === 'background' || connection.isConnected()) return;
+    connection.reconnect();
+    if (!selectIsOffline(useConnectionStore.getState())) resyncEvents.emit();
+  }, RESYNC_INTERVAL_MS);
+
+  return () => {
+    clearInterval(probeTimer);
+    clearInterval(resyncTimer);
+    appStateSubscription.remove();
+    unsubscribeFromConnection();
+    connection.close();
+  };
+}

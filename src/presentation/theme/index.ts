@@ -1,0 +1,3 @@
+export type { ColorName, Tone } from './colors';
+export * from './themed-styles';
+export * from './tokens';
