@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
-import { DEFAULT_MISSION_OFFSET_C } from '@hearthbeam/contract';
-import ipaddr from 'ipaddr.js';
+import { DEFAULT_MISSION_OFFSET_C, MISSION_LIMITS } from '@hearthbeam/contract';
 import { z } from 'zod';
 import { isLoopbackHost } from './operations/ip-addresses';
 
@@ -12,6 +11,12 @@ const portSchema = z.coerce
   .int(PORT_ERROR)
   .min(0, PORT_ERROR)
   .max(65_535, PORT_ERROR);
+const OFFSET_ERROR = `must be a whole number from ${MISSION_LIMITS.minOffsetC} to ${MISSION_LIMITS.maxOffsetC}`;
+const offsetSchema = z.coerce
+  .number(OFFSET_ERROR)
+  .int(OFFSET_ERROR)
+  .min(MISSION_LIMITS.minOffsetC, OFFSET_ERROR)
+  .max(MISSION_LIMITS.maxOffsetC, OFFSET_ERROR);
 const fileSchema = z
   .string()
   .refine(path => existsSync(path), 'must be the path of an existing file');
@@ -19,12 +24,10 @@ const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// 
 const originSchema = z
   .url({ protocol: /^https?$/, error: 'must list origins such as https://example.com' })
   .transform(url => new URL(url).origin);
-const proxySchema = z
-  .string()
-  .refine(
-    text => ipaddr.isValid(text) || ipaddr.isValidCIDR(text),
-    'must list IP addresses or CIDR ranges',
-  );
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list IP addresses or CIDR ranges',
+);
 /** Normalized to the form that Digital Asset Links requires: upper case, with colons. */
 const fingerprintSchema = z
   .string()
@@ -75,7 +78,7 @@ const settingsSchema = z.object({
   FCM_SERVICE_ACCOUNT_FILE: fileSchema.optional(),
   FCM_URL: httpsUrlSchema.default('https://fcm.googleapis.com'),
   OPENADR_TOKEN: z.string().regex(/^\S+$/, 'must not contain whitespace').optional(),
-  OPENADR_OFFSET_C: z.coerce.number().int().default(DEFAULT_MISSION_OFFSET_C),
+  OPENADR_OFFSET_C: offsetSchema.default(DEFAULT_MISSION_OFFSET_C),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

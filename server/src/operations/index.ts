@@ -35,8 +35,9 @@ export function registerOperationsRoutes({ api, db, bus, settings }: ServerConte
   serveJson('/health', 'Check that the process is alive', () => ({ status: 'ok' }));
 
   serveJson('/ready', 'Check that this replica can serve requests', async () => {
-    await sql`select 1`.execute(db);
-    if (!bus.isConnected) throw new ApiError('unavailable', 'The LISTEN connection is down.');
+    const result = await sql`select 1`.execute(db).catch(() => null);
+    if (!result || !bus.isConnected)
+      throw new ApiError('unavailable', 'The database is unreachable.');
     return { status: 'ok' };
   });
 
