@@ -4,6 +4,7 @@ import pg from 'pg';
 
 /** Where Debian's and Homebrew's builds of libpq look for the server's socket. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The URL of database `name` on the server at `DATABASE_URL`, or else the one `psql` would reach. */
 export function getDatabaseUrl(name: string): string {
@@ -20,14 +21,31 @@ export function getDatabaseUrl(name: string): string {
   return `postgresql:///${name}?${new URLSearchParams({ host, port: PGPORT, user: PGUSER }).toString()}`;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres') });
-  await client.connect();
+/** Runs one statement on a connection of its own, and returns the rows. */
+export async function runQuery(
+  databaseUrl: string,
+  statement: string,
+  values: unknown[] = [],
+): Promise<object[]> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
-    await client.query(statement);
+    await client.connect();
+    return (await client.query<object>(statement, values)).rows;
   } finally {
     await client.end();
   }
+}
+
+function runMaintenanceStatement(statement: string, values?: unknown[]): Promise<object[]> {
+  return runQuery(getDatabaseUrl('postgres'), statement, values);
+}
+
+export async function hasDatabase(name: string): Promise<boolean> {
+  const rows = await runMaintenanceStatement('select from pg_database where datname = $1', [name]);
+  return rows.length > 0;
 }
 
 /** Creates database `name` and returns its URL. */

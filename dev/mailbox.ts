@@ -2,20 +2,9 @@ import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { MailMessage } from './mail-message';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-
-export interface MailMessage {
-  /** The envelope recipient, in lower case. */
-  to: string;
-  from: string;
-  subject: string;
-  text: string;
-  html: string;
-  /** The first six-digit number in the text, which is the code in a sign-in mail. */
-  code: string | undefined;
-  receivedAt: string;
-}
 
 /** An SMTP server on loopback that keeps what it receives and delivers nothing. */
 export class Mailbox extends EventEmitter<{ message: [MailMessage] }> {

@@ -1,12 +1,9 @@
 /** The decisions of the firmware's `hub_logic.h`. One case table tests both. */
+import { FRAME_LIMITS } from '@hearthbeam/contract';
 
 export const MAX_PAYLOAD_BYTES = 8192;
 const MAX_ID_LENGTH = 40;
 const RECENT_ID_COUNT = 16;
-const MAX_TIMING_COUNT = 1024;
-const MAX_FRAME_DURATION_US = 2_000_000;
-const MIN_CARRIER_HZ = 30_000;
-const MAX_CARRIER_HZ = 60_000;
 
 export type Decision =
   | { outcome: 'ignore' }
@@ -18,13 +15,13 @@ function isUint32(value: unknown): value is number {
 }
 
 function isCarrier(hz: unknown): hz is number {
-  return isUint32(hz) && hz >= MIN_CARRIER_HZ && hz <= MAX_CARRIER_HZ;
+  return isUint32(hz) && hz >= FRAME_LIMITS.minCarrierHz && hz <= FRAME_LIMITS.maxCarrierHz;
 }
 
 function isFrame(us: unknown): us is number[] {
-  if (!Array.isArray(us) || us.length === 0 || us.length > MAX_TIMING_COUNT) return false;
+  if (!Array.isArray(us) || us.length === 0 || us.length > FRAME_LIMITS.timingCount) return false;
   if (!us.every(isUint32) || us.includes(0)) return false;
-  return us.reduce((total, timing) => total + timing) <= MAX_FRAME_DURATION_US;
+  return us.reduce((total, timing) => total + timing) <= FRAME_LIMITS.durationUs;
 }
 
 /** Decides what a hub does with the parsed body of a `cmd` message at `uptimeMs`. */

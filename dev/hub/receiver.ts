@@ -2,7 +2,7 @@
 
 const IDLE_GAP_US = 60_000;
 const MIN_TIMING_COUNT = 3;
-const ECHO_WINDOW_MS = 300;
+export const ECHO_WINDOW_MS = 300;
 const RATE_WINDOW_MS = 1000;
 const MAX_CAPTURES_PER_WINDOW = 5;
 

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Socket } from 'node:net';
+import type { HubAck, HubBeat, HubHeard } from '@hearthbeam/contract';
 import { connect, type MqttClient } from 'mqtt';
 import { decideCommand, MAX_PAYLOAD_BYTES, updateRecentIds } from './decide-command';
 import { CaptureFilter, splitCaptures } from './receiver';
@@ -32,7 +33,7 @@ interface SimulatedHubOptions {
 interface ConnectOptions {
   /** `mqtt://` or `mqtts://` address of the gateway. */
   url: string;
-  /** The id from `POST /hubs`; hyphens are dropped. */
+  /** The id from `POST /hubs`. */
   hubId: string;
   ca?: string | Buffer;
 }
@@ -71,7 +72,7 @@ export class SimulatedHub extends EventEmitter<SimulatedHubEvents> {
   private bootedAt: number;
   private recentIds: readonly string[] = [];
   private captureFilter = new CaptureFilter();
-  private heldAcks: object[] = [];
+  private heldAcks: HubAck[] = [];
   private client: MqttClient | undefined;
   private heartbeatTimer: NodeJS.Timeout | undefined;
 
@@ -98,10 +99,9 @@ export class SimulatedHub extends EventEmitter<SimulatedHubEvents> {
    */
   async connect({ url, hubId, ca }: ConnectOptions): Promise<void> {
     if (this.client) await this.disconnect();
-    const clientId = hubId.replaceAll('-', '');
     const client = connect(url, {
-      clientId,
-      username: clientId,
+      clientId: hubId,
+      username: hubId,
       password: this.secret,
       ca,
       clean: true,
@@ -120,7 +120,7 @@ export class SimulatedHub extends EventEmitter<SimulatedHubEvents> {
         client.once('close', () => reject(new Error(`${url} closed the connection of ${hubId}`)));
         client.on('connect', () => {
           (client.stream as Socket).setNoDelay(true);
-          client.subscribe(`hub/${clientId}/cmd`, error => {
+          client.subscribe(`hub/${hubId}/cmd`, error => {
             if (error) return reject(error);
             this.sendHeartbeat();
             resolve();
@@ -212,12 +212,12 @@ export class SimulatedHub extends EventEmitter<SimulatedHubEvents> {
     this.emit(event);
   }
 
-  private acknowledge(id: string, result: string): void {
+  private acknowledge(id: string, result: HubAck['result']): void {
     if (this.ackMode === 'send') this.publish('ack', { id, result });
     if (this.ackMode === 'hold') this.heldAcks.push({ id, result });
   }
 
-  private publish(topic: 'ack' | 'beat' | 'heard', body: object): void {
+  private publish(topic: 'ack' | 'beat' | 'heard', body: HubAck | HubBeat | HubHeard): void {
     if (!this.client?.connected) return;
     this.client.publish(`hub/${this.client.options.clientId}/${topic}`, JSON.stringify(body));
   }
