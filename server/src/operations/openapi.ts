@@ -1,6 +1,6 @@
 import { errorResponseSchema, idSchema, routes, type Route } from '@hearthbeam/contract';
 import { z } from 'zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 type JsonObject = Record<string, unknown>;
 
@@ -65,7 +65,7 @@ export function createOpenApiDocument(): JsonObject {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Hearthbeam API', version },
+    info: { title: 'Hearthbeam API', version: manifest.version },
     paths,
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
