@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 import { ApiError } from './api-error';
 import { sendError } from './error-handler';
@@ -9,7 +9,7 @@ const MAX_BODY_BYTES = 512 * 1024;
 export function createHttpServer(settings: Settings): FastifyInstance {
   const http = Fastify({
     logger: { level: settings.LOG_LEVEL },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
