@@ -1,6 +1,8 @@
 import { Command } from 'commander';
+import { createCodesCommand } from './codes/admin-command';
 import { connectDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { createMissionsCommand } from './missions/admin-command';
 import { exitWithError } from './operations/exit-with-error';
 import { parseDatabaseUrl } from './settings';
 
@@ -17,5 +19,7 @@ async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Pr
 
 await new Command('admin')
   .description('Administer the Hearthbeam database at DATABASE_URL')
+  .addCommand(createMissionsCommand(withDatabase))
+  .addCommand(createCodesCommand(withDatabase))
   .parseAsync()
   .catch(exitWithError);

@@ -6,6 +6,11 @@ export function findTimeZone(name: string): string | null {
   return moment.tz.zone(name)?.name ?? null;
 }
 
+/** The wall-clock time in `timeZone`, as HH:mm. */
+export function formatLocalTime(time: Date, timeZone: string): string {
+  return moment.tz(time, timeZone).format('HH:mm');
+}
+
 /**
  * The first occurrence strictly after `after`. A local time that a clock change skips moves forward
  * by the length of the gap, and one that occurs twice runs the first time.

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common';
 
+export const MISSION_LIMITS = {
+  minOffsetC: 1,
+  maxOffsetC: 5,
+  durationHours: 12,
+  leadTimeDays: 90,
+  windowsPerEvent: 24,
+} as const;
+
 const missionParticipationSchema = z.object({
   eventId: idSchema,
   userId: idSchema,

@@ -42,6 +42,13 @@ export const automationMigration = `
   create index on schedules (scene_id) where scene_id is not null;
   create index on schedules (appliance_id) where appliance_id is not null;
 
+  create view schedule_actions as
+    select id as schedule_id, 0 as action_index, appliance_id, user_action, 0 as delay_sec
+    from schedules where appliance_id is not null
+    union all
+    select schedules.id, action_index, actions.appliance_id, actions.user_action, delay_sec
+    from schedules join scene_actions actions using (scene_id);
+
   create table runs (
     id bigint generated always as identity primary key,
     owner_id text not null references users on delete cascade,
@@ -71,6 +78,6 @@ export const automationMigration = `
   );
   create index on run_steps (run_id);
   create index on run_steps (appliance_id);
-  create index on run_steps (due_at) where due_at is not null;
+  create index on run_steps (planned_at nulls first, id, due_at) where due_at is not null;
   create index on run_steps (command_id) where command_id is not null;
 `;

@@ -3,7 +3,8 @@ export const missionsMigration = `
     id text primary key,
     modified_at timestamptz,
     content_hash text,
-    is_cancelled boolean not null
+    is_cancelled boolean not null,
+    received_at timestamptz
   );
 
   create table missions (
@@ -24,6 +25,15 @@ export const missionsMigration = `
   create table mission_exclusions (
     appliance_id text primary key references appliances on delete cascade
   );
+
+  create view mission_candidates as
+    select id as appliance_id, owner_id, name, sequence_number,
+      exclusions.appliance_id is null as is_included,
+      (settings->>'power')::boolean and settings->>'setTempC' is not null as is_adjustable
+    from appliances
+    join appliance_states states on states.appliance_id = appliances.id
+    left join mission_exclusions exclusions on exclusions.appliance_id = appliances.id
+    where type = 'ac' and settings->>'mode' is not null;
 
   create table mission_participations (
     user_id text not null references users on delete cascade,
@@ -52,7 +62,7 @@ export const missionsMigration = `
     appliance_id text primary key references appliances on delete cascade,
     due_at timestamptz,
     command_id text,
-    is_unconfirmed boolean not null default false,
+    unconfirmed_sequence_number bigint,
     restore_deadline timestamptz
   );
   create index on mission_adjustments (due_at) where due_at is not null;

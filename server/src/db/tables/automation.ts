@@ -46,6 +46,8 @@ export interface AutomationTables {
     lastRunAt: Date | null;
     lastResult: RunResult | null;
   };
+  /** A view of what each schedule does: its single action, or its scene's actions. */
+  scheduleActions: Omit<AutomationTables['sceneActions'], 'sceneId'> & { scheduleId: string };
   /** One execution of a scene, or of a schedule's single action. */
   runs: {
     id: GeneratedAlways<string>;

@@ -26,6 +26,7 @@ export interface MissionTables {
     modifiedAt: Date | null;
     contentHash: string | null;
     isCancelled: boolean;
+    receivedAt: Date | null;
   };
   missions: {
     id: string;
@@ -43,6 +44,16 @@ export interface MissionTables {
     userCursor: string | null;
   };
   missionExclusions: { applianceId: string };
+  /** A view of the air conditioners whose code set carries a temperature. */
+  missionCandidates: {
+    applianceId: string;
+    ownerId: string;
+    name: string;
+    sequenceNumber: string;
+    isIncluded: boolean;
+    /** On, and in a mode that has a set temperature. */
+    isAdjustable: boolean;
+  };
   missionParticipations: {
     userId: string;
     missionId: string;
@@ -68,8 +79,8 @@ export interface MissionTables {
     dueAt: Date | null;
     /** The mission command whose result has not been recorded yet. */
     commandId: string | null;
-    /** True while the unit may hold an offset that its state does not show. */
-    isUnconfirmed: Generated<boolean>;
+    /** The last adjusting command that was sent and not acked. The unit may have obeyed it. */
+    unconfirmedSequenceNumber: string | null;
     restoreDeadline: Date | null;
   };
 }

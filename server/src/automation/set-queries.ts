@@ -1,0 +1,49 @@
+import { sql, type Expression, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
+
+/** The operand of `=` that matches any of `values`. Unlike `in`, it accepts an empty list. */
+export function anyOf(values: readonly string[]): RawBuilder<string> {
+  return sql`any(${values})`;
+}
+
+function convertToSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+/** Updates many rows, matched by `keyColumn`, in one statement. All `rows` have the same columns. */
+export async function updateRows<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  keyColumn: keyof Tables[Table] & string,
+  rows: readonly Partial<Selectable<Tables[Table]>>[],
+  condition: Expression<SqlBool> = sql`true`,
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
+  const columns = Object.keys(firstRow).map(name => ({ name, sqlName: convertToSnakeCase(name) }));
+  const records = rows.map((row: Record<string, unknown>) =>
+    Object.fromEntries(columns.map(({ name, sqlName }) => [sqlName, row[name]])),
+  );
+  const assignments = columns
+    .filter(({ name }) => name !== keyColumn)
+    .map(({ name }) => sql`${sql.id(name)} = source.${sql.id(name)}`);
+  await sql`
+    update ${sql.table(table)} target set ${sql.join(assignments)}
+    from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}) source
+    where target.${sql.id(keyColumn)} = source.${sql.id(keyColumn)} and ${condition}
+  `.execute(db);
+}
+
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
+}
