@@ -1,15 +1,30 @@
+import { registerAccountRoutes } from './account';
+import { registerApplianceRoutes } from './appliances/routes';
+import { startAuth } from './auth';
+import { createAuthenticator } from './auth/authenticator';
+import { startAutomation } from './automation';
+import { startCommandService } from './commands/command-service';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { ReplicaBus } from './db/replica-bus';
+import type { Transaction } from './db/transaction';
+import { startGateway } from './gateway/gateway';
+import { registerHomeRoutes } from './homes/routes';
 import { createApi } from './http/api';
 import { createHttpServer } from './http/http-server';
+import { registerHubRoutes } from './hubs/routes';
+import { startJobQueues } from './jobs/job-queues';
 import { createLiveEvents } from './live/live-events';
+import { createMailer } from './mail/mailer';
+import { startMissions } from './missions';
+import { startNotices } from './notices';
 import type { PushSender } from './notices/types';
+import { registerOperationsRoutes } from './operations';
 import type { Clock } from './runtime/clock';
 import { createPeriodicTasks } from './runtime/periodic-tasks';
 import type { Settings } from './settings';
-import { createAuthenticator } from './auth/authenticator';
+import { startSharing } from './sharing';
 
 export interface ServerOptions {
   settings: Settings;
@@ -24,7 +39,11 @@ export interface RunningServer {
 }
 
 /** Builds every feature, connects them to each other, and starts listening. */
-export async function startServer({ settings, clock }: ServerOptions): Promise<RunningServer> {
+export async function startServer({
+  settings,
+  clock,
+  pushSender,
+}: ServerOptions): Promise<RunningServer> {
   const http = createHttpServer(settings);
   const { log } = http;
   const { db, pool } = connectDatabase(settings.DATABASE_URL, error =>
@@ -39,13 +58,46 @@ export async function startServer({ settings, clock }: ServerOptions): Promise<R
   const live = createLiveEvents(http, bus, authenticator.authenticate);
   const context: ServerContext = { settings, clock, log, db, pool, api, bus, live, tasks };
 
+  const jobs = await startJobQueues(context);
+  const mailer = createMailer(context);
+  const sessions = startAuth(context, { authenticator, jobs, mailer });
+  const notices = startNotices(context, { jobs, pushSender });
+  const gateway = await startGateway(context);
+  const commands = startCommandService(context, { gateway });
+  const automation = startAutomation(context, { commands, notices });
+  const { listDependents, onAccessRevoked, onTimeZoneChanged } = automation;
+  const sharing = startSharing(context, { jobs, mailer, notices, onAccessRevoked });
+  startMissions(context, { commands, notices, http });
+
+  async function onAppliancesDeleting(
+    transaction: Transaction,
+    applianceIds: string[],
+  ): Promise<void> {
+    await automation.beforeAppliancesDeleted(transaction, applianceIds);
+    await sharing.releaseAppliances(transaction, applianceIds);
+  }
+  registerHomeRoutes(context);
+  registerHubRoutes(context, { gateway, onAppliancesDeleting });
+  registerApplianceRoutes(context, { onAppliancesDeleting, listDependents });
+  registerAccountRoutes(context, {
+    sessions,
+    sharing,
+    onAppliancesDeleting,
+    onTimeZoneChanged,
+    revokeHubs: gateway.revokeHubs,
+  });
+  registerOperationsRoutes(context);
+
   const apiUrl = await http.listen({ host: settings.HTTP_HOST, port: settings.HTTP_PORT });
   return {
     apiUrl,
-    hubPort: context.settings.HUB_PORT,
+    hubPort: gateway.port,
     async close() {
       await http.close();
       await tasks.stop();
+      await commands.close();
+      await gateway.close();
+      await jobs.close();
       await bus.close();
       await db.destroy();
     },
