@@ -41,7 +41,7 @@ export const codeRoutes = {
     method: 'POST',
     path: '/hubs/:id/captures',
     summary: 'Listen for the original remote for 20 seconds',
-    body: z.object({ type: applianceTypeSchema }),
+    body: z.object({ type: applianceTypeSchema, brand: nameSchema.optional() }),
     response: captureSchema,
   },
   getCapture: {
