@@ -3,6 +3,7 @@ import { registerApplianceRoutes } from './appliances/routes';
 import { startAuth } from './auth';
 import { createAuthenticator } from './auth/authenticator';
 import { startAutomation } from './automation';
+import { startCodes } from './codes';
 import { startCommandService } from './commands/command-service';
 import type { ServerContext } from './context';
 import { connectDatabase } from './db/database';
@@ -64,6 +65,7 @@ export async function startServer({
   const notices = startNotices(context, { jobs, pushSender });
   const gateway = await startGateway(context);
   const commands = startCommandService(context, { gateway });
+  const codes = startCodes(context, { gateway, commands });
   const automation = startAutomation(context, { commands, notices });
   const { listDependents, onAccessRevoked, onTimeZoneChanged } = automation;
   const sharing = startSharing(context, { jobs, mailer, notices, onAccessRevoked });
@@ -95,6 +97,7 @@ export async function startServer({
     async close() {
       await http.close();
       await tasks.stop();
+      await codes.close();
       await commands.close();
       await gateway.close();
       await jobs.close();
