@@ -1,10 +1,17 @@
-import { readBit, readField, selectByte } from './fields';
+import { readBit, readField, selectByte, writeField } from './fields';
 import type { Field } from './fields';
 
 /** A field whose value follows from the rest of the message. Excess high bits are dropped. */
 export interface ComputedField {
   field: Field;
   compute: (message: Uint8Array) => number;
+}
+
+export function writeComputedFields(
+  message: Uint8Array,
+  fields: readonly ComputedField[] = [],
+): void {
+  for (const { field, compute } of fields) writeField(message, field, compute(message));
 }
 
 // Every byte range below includes `start` and excludes `end`.
@@ -17,8 +24,13 @@ export function sumNibbles(message: Uint8Array, start: number, end: number): num
   return message.subarray(start, end).reduce((sum, byte) => sum + (byte >> 4) + (byte & 15), 0);
 }
 
-export function xorBytes(message: Uint8Array, start: number, end: number): number {
+function xorBytes(message: Uint8Array, start: number, end: number): number {
   return message.subarray(start, end).reduce((result, byte) => result ^ byte, 0);
+}
+
+export function xorNibbles(message: Uint8Array, start: number, end: number): number {
+  const result = xorBytes(message, start, end);
+  return (result >> 4) ^ (result & 15);
 }
 
 export function countOnes(message: Uint8Array, field: Field): number {

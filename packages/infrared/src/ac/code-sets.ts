@@ -1,9 +1,10 @@
 import { Buffer } from 'node:buffer';
 import type { Candidate } from '../types';
+import { writeComputedFields } from './checks';
 import { decodeMessage, readMode } from './decode';
 import { finishMessage, writeSettings } from './encode';
 import { copyField, hasValue, isFieldEqual, matchesAssignments } from './fields';
-import type { Assignment } from './fields';
+import type { Field } from './fields';
 import type { AcFormat } from './format';
 import { AC_FORMATS } from './protocols';
 
@@ -22,31 +23,44 @@ function parseTemplate(format: AcFormat, hex: string): Uint8Array {
   return template;
 }
 
+function createDefaults(format: AcFormat): Uint8Array {
+  const defaults = parseTemplate(format, format.templates[0]);
+  writeComputedFields(defaults, format.checks);
+  return defaults;
+}
+
 export const FORMATS_BY_ID: ReadonlyMap<string, LibraryFormat> = new Map(
   AC_FORMATS.map(format => [
     format.id,
     {
       ...format,
       protocol: format.protocol ?? format.id,
-      defaults: parseTemplate(format, format.templates[0]),
+      defaults: createDefaults(format),
     },
   ]),
 );
 
+/** Returns a copy of `message` in which the off pattern, if present, is replaced by the defaults. */
+function removeOffPattern({ power, defaults }: LibraryFormat, message: Uint8Array): Uint8Array {
+  const copy = message.slice();
+  if (power.kind === 'offMessage' && matchesAssignments(message, power.pattern)) {
+    for (const [field] of power.pattern) copyField(defaults, copy, field);
+  }
+  return copy;
+}
+
 export function isIntactMessage(format: LibraryFormat, message: Uint8Array): boolean {
+  const withoutOffPattern = removeOffPattern(format, message);
   return (
-    format.signature.every(field => isFieldEqual(message, format.defaults, field)) &&
+    format.signature.every(field => isFieldEqual(withoutOffPattern, format.defaults, field)) &&
     format.checks.every(({ field, compute }) => hasValue(message, field, compute(message)))
   );
 }
 
-/** The values that `message` has only because of its mode, or because it is the off message. */
-function listImposedValues(format: AcFormat, message: Uint8Array): readonly Assignment[] {
-  const { power } = format;
-  if (power.kind === 'offMessage' && matchesAssignments(message, power.pattern))
-    return power.pattern;
+/** The fields that the mode of `message` fixes. */
+function listFixedFields(format: AcFormat, message: Uint8Array): Field[] {
   const mode = readMode(format, message);
-  return (mode && format.modeRules?.[mode]?.fixed) ?? [];
+  return (mode && format.modeRules?.[mode]?.fixed?.map(([field]) => field)) ?? [];
 }
 
 /**
@@ -54,10 +68,13 @@ function listImposedValues(format: AcFormat, message: Uint8Array): readonly Assi
  * cool, 24 °C, automatic or slowest fan and no swing, so that any press gives the same id.
  */
 export function createCandidate(format: LibraryFormat, message: Uint8Array): Candidate {
-  const template = Uint8Array.from(message);
-  for (const [field] of listImposedValues(format, message))
+  const controlFormat = FORMATS_BY_ID.get(format.controlFormatId ?? '');
+  if (controlFormat) return createCandidate(controlFormat, controlFormat.defaults);
+
+  const template = removeOffPattern(format, message);
+  for (const field of [...listFixedFields(format, template), ...(format.transient ?? [])]) {
     copyField(format.defaults, template, field);
-  for (const field of format.transient ?? []) copyField(format.defaults, template, field);
+  }
   writeSettings(format, template, {
     mode: 'cool',
     setTempC: TEMPLATE_TEMPERATURE_C,
@@ -73,6 +90,7 @@ export function createCandidate(format: LibraryFormat, message: Uint8Array): Can
 
 /** One code set for each declared template of `format`. */
 export function listBundledCandidates(format: LibraryFormat): Candidate[] {
+  if (format.controlFormatId) return [];
   return format.templates.map(hex => createCandidate(format, parseTemplate(format, hex)));
 }
 

@@ -1,6 +1,7 @@
 import type { AcFrameState } from '@hearthbeam/contract';
 import type { Frame } from '../types';
 import { getModeRange, selectScale } from './capabilities';
+import { writeComputedFields } from './checks';
 import { readMode } from './decode';
 import { applyAssignments, hasValue, writeField } from './fields';
 import type { AcFormat, AcLayout } from './format';
@@ -59,11 +60,10 @@ export function finishMessage(format: AcFormat, message: Uint8Array, transition:
     case 'offMessage':
       if (transition === 'stop') applyAssignments(message, power.pattern);
   }
-  for (const { field, compute } of format.derived ?? [])
-    writeField(message, field, compute(message));
+  writeComputedFields(message, format.derived);
   if (transition === 'start') applyAssignments(message, format.onStart);
   if (transition === 'stop') applyAssignments(message, format.onStop);
-  for (const { field, compute } of format.checks) writeField(message, field, compute(message));
+  writeComputedFields(message, format.checks);
 }
 
 function getTransition(layout: AcLayout, power: boolean | undefined, wasOn: boolean): Transition {
@@ -78,7 +78,7 @@ export function encodeFrame(
   state: AcFrameState,
   wasOn: boolean,
 ): Frame | null {
-  const message = Uint8Array.from(template);
+  const message = template.slice();
   if (!writeSettings(format, message, state)) return null;
   const transition = getTransition(format, state.power, wasOn);
   finishMessage(format, message, transition);

@@ -48,6 +48,8 @@ export interface AcFormat extends AcLayout {
   id: string;
   /** Shared by formats that have one layout and differ in length or timing. Defaults to `id`. */
   protocol?: string;
+  /** Set on a format that is only decoded: the id of the format whose code set controls the unit. */
+  controlFormatId?: string;
   wire: Wire;
   /** Replaces `wire` for a message that switches the unit on. */
   startWire?: Wire;

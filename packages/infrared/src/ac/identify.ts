@@ -39,7 +39,7 @@ function readCopy(
   timings: readonly number[],
   startIndex: number,
 ): Reading | null {
-  const message = Uint8Array.from(format.defaults);
+  const message = format.defaults.slice();
   const wireReading = wire.readMessage(timings, startIndex, message);
   if (!wireReading || !isIntactMessage(format, message)) return null;
   const decoded = decodeMessage(format, message);
