@@ -5,6 +5,8 @@ import type { Statement } from './statements';
 
 /** One each for inserts and claims, for settlements, and for the loads after unexpected acks. */
 const CONNECTION_COUNT = 3;
+/** Batches run one at a time, so a connection that stops answering would hold up every command. */
+const QUERY_TIMEOUT_MS = 10_000;
 
 /**
  * Each statement is a few index lookups per command, and planning one costs more than running it.
@@ -38,6 +40,7 @@ export function createStatementPool({ settings, log }: ServerContext): Statement
     connectionString: settings.DATABASE_URL,
     max: CONNECTION_COUNT,
     idleTimeoutMillis: 0,
+    query_timeout: QUERY_TIMEOUT_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits this hook.
     onConnect: client => client.on('error', logError).query(PLANNER_SETTINGS),
   });

@@ -1,7 +1,7 @@
 import { DURATIONS_MS, type ApplianceState, type Command } from '@hearthbeam/contract';
 import type { ServerContext } from '../context';
-import { createBatcher } from '../gateway/batcher';
-import { createMutex } from '../gateway/mutex';
+import { createBatcher } from '../runtime/batcher';
+import { createMutex } from '../runtime/mutex';
 import { addMilliseconds } from '../runtime/clock';
 import {
   toCommand,

@@ -10,7 +10,7 @@ import type { Frame } from '@hearthbeam/infrared';
 import type { Client } from 'aedes';
 import { nanoid } from 'nanoid';
 import type { Clock } from '../runtime/clock';
-import { createMutex } from './mutex';
+import { createMutex } from '../runtime/mutex';
 
 /** Shorter than the ack timeout, so a hub never transmits a command that has already failed. */
 const MESSAGE_LIFETIME_MS = 7 * SECOND_MS;

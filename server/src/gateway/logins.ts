@@ -3,7 +3,7 @@ import { DURATIONS_MS } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { addMilliseconds } from '../runtime/clock';
-import { createBatcher } from './batcher';
+import { createBatcher } from '../runtime/batcher';
 import type { HubLogin } from './hub-connection';
 
 const FINGERPRINT_BYTES = 16;

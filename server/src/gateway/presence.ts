@@ -2,7 +2,7 @@ import { DURATIONS_MS, SECOND_MS, type HubStatus } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { addMilliseconds } from '../runtime/clock';
-import { createBatcher } from './batcher';
+import { createBatcher } from '../runtime/batcher';
 import type { HubConnection } from './hub-connection';
 
 /** After an outage of the server or the database, hubs get this long to report before any is offline. */
