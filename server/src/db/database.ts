@@ -35,12 +35,13 @@ export function connectDatabase(
 
 /** Socket errors, and SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown). */
 const CONNECTION_ERROR_CODE =
-  /^(ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3})$/;
+  /^(ECONN\w+|EPIPE|ENOENT|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3})$/;
 /** pg raises these without a code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function isConnectionError(error: Error & { code?: string }): boolean {
+  if (error instanceof pg.DatabaseError && error.severity === 'FATAL') return true;
   return (
     CONNECTION_ERROR_CODE.test(error.code ?? '') || CONNECTION_ERROR_MESSAGE.test(error.message)
   );
