@@ -1,6 +1,7 @@
 // Draws the logo and writes every Android and iOS icon from it. The results are committed.
 import { writeFile } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
+import { findChromium } from '../test/e2e/support/find-chromium';
 
 const BRAND_COLOR = '#1E40AF';
 const ANDROID_DRAWABLES = 'android/app/src/main/res/drawable';
@@ -82,7 +83,7 @@ async function writePng(
 await writeVectorDrawable('ic_launcher_foreground', 108, CANVAS_SIZE);
 await writeVectorDrawable('ic_notification', 24, 54);
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const page = await browser.newPage();
   await writePng(page, 'AppIcon.appiconset/AppIcon.png', 1024, BRAND_COLOR);
