@@ -1,12 +1,15 @@
 import {
   hasLevelControl,
+  planCommand,
   type Appliance,
   type ApplianceSettings,
   type Command,
   type CommandAction,
+  type routes,
+  type RouteResponse,
   type SetParams,
 } from '@hearthbeam/contract';
-import { formatTemperature, type TemperatureUnit } from './format-text';
+import { formatList, formatTemperature, type TemperatureUnit } from './format-text';
 import { getFanSpeedLabel, getLevelLabel, KEY_LABELS, MODE_LABELS } from './labels';
 
 /** "On · Cool · 24 °C", "On · Speed 2" or "Off". */
@@ -25,6 +28,25 @@ export function describeState(
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Null unless a pending command changes the appliance's power to that of `expected`. */
+export function describePowerTransition(
+  appliance: Appliance,
+  expected: ApplianceSettings,
+): string | null {
+  if (expected.power === appliance.state.power) return null;
+  return expected.power ? 'Turning on…' : 'Turning off…';
+}
+
+/** "Raised from 24 °C." for an air conditioner that is taking part in a mission. */
+export function describeMissionAdjustment(appliance: Appliance, unit: TemperatureUnit): string {
+  const { setTempC } = appliance.state;
+  const restore = { action: 'mission', params: { adjustment: null } } as const;
+  const storedTempC = planCommand(appliance, appliance.state, restore, 'mission')?.settings
+    .setTempC;
+  if (!storedTempC || !setTempC || storedTempC === setTempC) return 'Already at its limit.';
+  return `${setTempC > storedTempC ? 'Raised' : 'Lowered'} from ${formatTemperature(storedTempC, unit)}.`;
 }
 
 function describeSettings(
@@ -107,4 +129,25 @@ export function describeOrigin(command: Command, viewerId: string | undefined): 
 
 function quoteName(name: string | null): string {
   return name ? ` “${name}”` : '';
+}
+
+function listNamed(noun: string, names: string[]): string {
+  return `the ${noun}${names.length > 1 ? 's' : ''} ${formatList(names.map(name => `“${name}”`))}`;
+}
+
+/** The text of the confirmation that precedes deleting an appliance. */
+export function describeDeletion({
+  memberEmails,
+  sceneNames,
+  scheduleNames,
+}: RouteResponse<typeof routes.getApplianceDependents>): string {
+  return [
+    "Its history and learned keys are deleted with it. This can't be undone.",
+    sceneNames.length > 0 && `It will be removed from ${listNamed('scene', sceneNames)}.`,
+    scheduleNames.length > 0 &&
+      `It will no longer be controlled by ${listNamed('schedule', scheduleNames)}.`,
+    memberEmails.length > 0 && `${formatList(memberEmails)} will lose access to it.`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }

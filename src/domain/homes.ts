@@ -46,3 +46,10 @@ export function reconcileHomes(current: Home[], loaded: Home[]): Home[] {
     return known && JSON.stringify(known) === JSON.stringify(merged) ? known : merged;
   });
 }
+
+export function removeAppliance(homes: Home[], applianceId: string): Home[] {
+  return homes.map(home => ({
+    ...home,
+    appliances: home.appliances.filter(({ id }) => id !== applianceId),
+  }));
+}

@@ -25,6 +25,18 @@ export function supportsAction(appliance: Appliance, action: UserAction): boolea
   return planCommand(appliance, appliance.state, action, 'user') !== null;
 }
 
+/**
+ * Everything believed to be on, and every reachable appliance with a discrete off code, which may
+ * have been switched on without the hub noticing.
+ */
+export function listAllOffTargets(appliances: readonly Appliance[]): Appliance[] {
+  return appliances.filter(appliance => {
+    if (appliance.state.power) return true;
+    const plan = planCommand(appliance, appliance.state, createPowerAction(false), 'user');
+    return appliance.hubStatus === 'online' && Boolean(plan?.transmissions.length);
+  });
+}
+
 /** What every appliance of a selection can do. */
 export interface SharedActions {
   /** The supported values of `power`. */

@@ -68,6 +68,7 @@ export function BottomSheet({
           <Animated.View
             role="dialog"
             aria-modal
+            aria-hidden={!visible}
             aria-label={title}
             style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}
           >

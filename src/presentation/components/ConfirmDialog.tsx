@@ -16,7 +16,13 @@ export function ConfirmDialog(): ReactElement {
   return (
     <Dialog visible={isOpen} onDismiss={() => answerConfirmation(false)} style={styles.dialog}>
       {confirmation && (
-        <View role="alertdialog" aria-modal aria-label={confirmation.title} style={styles.content}>
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-hidden={!isOpen}
+          aria-label={confirmation.title}
+          style={styles.content}
+        >
           <Text role="heading" variant="title">
             {confirmation.title}
           </Text>

@@ -17,11 +17,14 @@ function createEventChannel<Payload = void>(): EventChannel<Payload> {
   };
 }
 
-/** Each batch of events from the live connection. */
+/** Each batch of events from the live connection, and each command result that polling finds. */
 export const liveEvents = createEventChannel<LiveEvent[]>();
 
 /** Live events may have been missed: the app reconnected or returned to the foreground. */
 export const resyncEvents = createEventChannel();
+
+/** The app is leaving the foreground. */
+export const backgroundEvents = createEventChannel();
 
 /** The session ended. Every store that holds the user's data resets itself. */
 export const signOutEvents = createEventChannel();

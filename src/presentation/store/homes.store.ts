@@ -6,7 +6,9 @@ import {
   applyHubStatus,
   indexAppliances,
   reconcileHomes,
+  removeAppliance,
 } from '../../domain/homes';
+import * as appliancesService from '../../infrastructure/services/appliances.service';
 import { listHomes } from '../../infrastructure/services/homes.service';
 import { liveEvents } from './app-events';
 import { createResourceStore } from './create-resource-store';
@@ -28,14 +30,26 @@ export function useAppliance(applianceId: string): Appliance | undefined {
   return useHomesStore(({ data }) => (data ? indexAppliances(data).get(applianceId) : undefined));
 }
 
+export function getAppliance(applianceId: string): Appliance | undefined {
+  const { data } = useHomesStore.getState();
+  return data ? indexAppliances(data).get(applianceId) : undefined;
+}
+
 /** Owned and shared appliances. The caller re-renders whenever any of them changes. */
 export function useAppliances(): Appliance[] {
   const homes = useHomesStore(state => state.data);
   return useMemo(() => homes?.flatMap(home => home.appliances) ?? [], [homes]);
 }
 
+export const { getApplianceDependents } = appliancesService;
+
+export async function deleteAppliance(applianceId: string): Promise<void> {
+  await appliancesService.deleteAppliance(applianceId);
+  useHomesStore.getState().update(homes => removeAppliance(homes, applianceId));
+}
+
 /** States are versioned, so unlike `update` this does not need to repeat a load in flight. */
-export function storeApplianceStates(states: ApplianceState[]): void {
+function storeApplianceStates(states: ApplianceState[]): void {
   if (states.length === 0) return;
   useHomesStore.setState(({ data }) => ({ data: data && applyApplianceStates(data, states) }));
 }

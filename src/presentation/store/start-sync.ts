@@ -2,7 +2,7 @@ import { SECOND_MS } from '@hearthbeam/contract';
 import { AppState } from 'react-native';
 import { openLiveConnection } from '../../infrastructure/services/connection.service';
 import { useAccountStore } from './account.store';
-import { liveEvents, resyncEvents } from './app-events';
+import { backgroundEvents, liveEvents, resyncEvents } from './app-events';
 import { selectIsOffline, useConnectionStore } from './connection.store';
 
 const PROBE_INTERVAL_MS = 2 * SECOND_MS;
@@ -24,6 +24,7 @@ export function startSync(baseUrl: string, token: string): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') resyncEvents.emit();
+    else backgroundEvents.emit();
   });
   const probeTimer = setInterval(() => {
     if (AppState.currentState === 'background') return;

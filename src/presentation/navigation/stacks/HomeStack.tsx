@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ApplianceScreen } from '../../screens/appliance/ApplianceScreen';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { setupScreens } from '../groups/setup-screens';
 import { sharingScreens } from '../groups/sharing-screens';
@@ -12,6 +13,7 @@ export function HomeStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Appliance" component={ApplianceScreen} />
       {setupScreens}
       {sharingScreens}
     </Stack.Navigator>

@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describePowerTransition } from '../../../domain/describe';
+import { APPLIANCE_ICONS } from '../../components/appliance-icons';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { InlineNotice } from '../../components/InlineNotice';
+import { PowerButton } from '../../components/PowerButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { sendAction, type ControlProps } from '../../store/commands.store';
+import { RADIUS, SPACING } from '../../theme';
+
+/** The believed power state, its correction and the power button. */
+export function PowerCard({
+  appliance,
+  control,
+  children,
+}: PropsWithChildren<ControlProps>): ReactElement {
+  const { power } = control.settings;
+  const stateText = describePowerTransition(appliance, control.settings) ?? (power ? 'On' : 'Off');
+  return (
+    <Card raised style={styles.card}>
+      <View style={styles.row}>
+        <IconCircle
+          icon={APPLIANCE_ICONS[appliance.type]}
+          tone={power ? 'info' : 'neutral'}
+          size={56}
+        />
+        <View style={styles.texts}>
+          <Text testID="power-state" variant="headline">
+            {stateText}
+          </Text>
+          <Touchable
+            accessibilityHint="Corrects the state shown here. Nothing is sent to the appliance."
+            disabled={control.isDisabled}
+            onPress={() => sendAction(appliance, { action: 'mark', params: { power: !power } })}
+            style={styles.mark}
+          >
+            <Text variant="strong" color="primary">
+              Mark as {power ? 'off' : 'on'}
+            </Text>
+          </Touchable>
+        </View>
+        <PowerButton appliance={appliance} control={control} size={64} />
+      </View>
+      {children}
+      {control.error ? <InlineNotice tone="error" message={control.error} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  // The touch target overlaps the space around the link, so that the two lines of text stay together.
+  mark: {
+    justifyContent: 'center',
+    marginVertical: -12,
+    marginLeft: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.md,
+  },
+});

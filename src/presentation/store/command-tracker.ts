@@ -1,0 +1,125 @@
+import {
+  COMMAND_ERRORS,
+  DURATIONS_MS,
+  LIMITS,
+  type Command,
+  type CommandTarget,
+} from '@hearthbeam/contract';
+import { hasErrorCode } from '../../domain/api-error';
+import { isSettled, type CommandOutcome } from '../../domain/commands';
+import { createCommands, getCommand } from '../../infrastructure/services/commands.service';
+import { liveEvents, signOutEvents } from './app-events';
+
+interface Submission {
+  target: CommandTarget;
+  hubId: string;
+  onOutcome(outcome: CommandOutcome): void;
+}
+
+let unpostedSubmissions: Submission[] = [];
+let isPosting = false;
+/** Filled while posting, because a live result can arrive before its command's id is known. */
+const earlyResults = new Map<string, Command>();
+/** By command id, in order of submission. */
+const unsettledSubmissions = new Map<string, Submission>();
+const polledHubIds = new Set<string>();
+
+/**
+ * Posts a command and reports its outcome, from the socket or by polling. Submissions made in one
+ * synchronous run share a request.
+ */
+export function submitCommand(submission: Submission): void {
+  unpostedSubmissions.push(submission);
+  if (isPosting) return;
+  isPosting = true;
+  void Promise.resolve().then(postSubmissions);
+}
+
+/** One request at a time, so that the network cannot reorder taps. Waiting taps share the next one. */
+async function postSubmissions(): Promise<void> {
+  while (unpostedSubmissions.length > 0) {
+    const batch = unpostedSubmissions.splice(0, LIMITS.targetsPerRequest);
+    try {
+      trackCommands(batch, await createCommands(batch.map(({ target }) => target)));
+    } catch (error) {
+      batch.forEach(submission => submission.onOutcome(createFailure(error, { wasPosted: false })));
+    }
+  }
+  isPosting = false;
+  earlyResults.clear();
+}
+
+function trackCommands(batch: Submission[], commands: Command[]): void {
+  batch.forEach((submission, index) => {
+    const command = commands[index];
+    if (command) unsettledSubmissions.set(command.id, submission);
+  });
+  publishSettled(commands.map(command => earlyResults.get(command.id) ?? command));
+  for (const { hubId } of batch) {
+    if (!polledHubIds.has(hubId)) void pollHub(hubId);
+  }
+}
+
+function findOldestCommandId(hubId: string): string | undefined {
+  for (const [commandId, submission] of unsettledSubmissions) {
+    if (submission.hubId === hubId) return commandId;
+  }
+  return undefined;
+}
+
+async function pollHub(hubId: string): Promise<void> {
+  polledHubIds.add(hubId);
+  while (findOldestCommandId(hubId)) {
+    await new Promise<void>(resolve => setTimeout(resolve, DURATIONS_MS.commandPollInterval));
+    // A hub settles its commands in order, so none after the first pending one needs a request.
+    let commandId = findOldestCommandId(hubId);
+    while (commandId && (await pollCommand(commandId))) commandId = findOldestCommandId(hubId);
+  }
+  polledHubIds.delete(hubId);
+}
+
+/** Resolves to whether the command now has an outcome. */
+async function pollCommand(commandId: string): Promise<boolean> {
+  try {
+    publishSettled([await getCommand(commandId)]);
+  } catch (error) {
+    reportOutcome(commandId, createFailure(error, { wasPosted: true }));
+  }
+  return !unsettledSubmissions.has(commandId);
+}
+
+/** Results that arrive over HTTP take the same path through the stores as those from the socket. */
+function publishSettled(commands: Command[]): void {
+  const settled = commands.filter(isSettled);
+  if (settled.length > 0) liveEvents.emit(settled.map(command => ({ type: 'command', command })));
+}
+
+function createFailure(error: unknown, { wasPosted }: { wasPosted: boolean }): CommandOutcome {
+  if (hasErrorCode(error, 'not_found', 'forbidden'))
+    return { error: COMMAND_ERRORS.noAccess, note: null };
+  if (hasErrorCode(error, 'rate_limited')) return { error: 'Too many commands', note: null };
+  // After any other error the command may have run. The next load of the homes shows whether it did.
+  return {
+    error: hasErrorCode(error, 'offline') && !wasPosted ? 'Not sent' : 'Not confirmed',
+    note: null,
+  };
+}
+
+function reportOutcome(commandId: string, outcome: CommandOutcome): void {
+  unsettledSubmissions.get(commandId)?.onOutcome(outcome);
+  unsettledSubmissions.delete(commandId);
+}
+
+liveEvents.subscribe(events => {
+  for (const event of events) {
+    if (event.type !== 'command') continue;
+    const { id, error, note } = event.command;
+    if (isPosting) earlyResults.set(id, event.command);
+    reportOutcome(id, { error, note });
+  }
+});
+
+signOutEvents.subscribe(() => {
+  unpostedSubmissions = [];
+  unsettledSubmissions.clear();
+});
