@@ -1,15 +1,11 @@
-import { normalizeBrand } from '../brands';
 import type { Candidate } from '../types';
 import { BRAND_FORMATS } from './brand-formats';
+import { findBrandFormatIds } from './brand-lookup';
 import { FORMATS_BY_ID, listBundledCandidates } from './code-sets';
 import { COMMON_FORMATS, MANUFACTURER_FORMATS, OTHER_RESOLD_FORMATS } from './manufacturers';
 
 /** The app tries this many candidates before it offers one-press matching. */
 const FIRST_ROUND_COUNT = 5;
-
-const FORMAT_IDS_BY_BRAND = new Map(
-  Object.entries(BRAND_FORMATS).map(([brand, formatIds]) => [normalizeBrand(brand), formatIds]),
-);
 
 const CANDIDATES_BY_FORMAT = new Map(
   [...FORMATS_BY_ID].map(([formatId, format]) => [formatId, listBundledCandidates(format)]),
@@ -28,7 +24,7 @@ export function listAcBrands(): string[] {
  * templates of the brand's own formats, then the rest. An unknown brand gets the commonest formats.
  */
 export function listAcCandidates(brand: string): Candidate[] {
-  const ownIds = FORMAT_IDS_BY_BRAND.get(normalizeBrand(brand)) ?? [];
+  const ownIds = findBrandFormatIds(brand);
   const relatedIds = ownIds.flatMap(
     formatId => MANUFACTURER_FORMATS.find(group => group.includes(formatId)) ?? [],
   );

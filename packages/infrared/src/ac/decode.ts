@@ -10,7 +10,10 @@ export type DecodedMessage = Pick<AcMatch, 'state' | 'togglesPower'>;
 
 export function readMode(layout: AcLayout, message: Uint8Array): AcMode | undefined {
   const code = readField(message, layout.mode.field);
-  const modes = AC_MODES.filter(mode => layout.mode.codes[mode] === code);
+  const modes = AC_MODES.filter(
+    mode =>
+      layout.mode.codes[mode] === code || layout.modeRules?.[mode]?.fanCodes?.speeds.includes(code),
+  );
   return (
     modes.findLast(mode => matchesAssignments(message, layout.modeRules?.[mode]?.fixed)) ?? modes[0]
   );
@@ -23,8 +26,11 @@ function readFanSpeed(
 ): number | undefined {
   if (overwritesField(fan.field, modeRules?.[mode]?.fixed)) return undefined;
   const code = readField(message, fan.field);
-  if (code === fan.auto) return 0;
-  return fan.speeds.includes(code) ? fan.speeds.indexOf(code) + 1 : undefined;
+  const { auto, speeds } = modeRules?.[mode]?.fanCodes ?? fan;
+  const codes = [auto, ...speeds];
+  const fanSpeed = codes.indexOf(code);
+  // A code that stands for two speeds does not say which one was chosen.
+  return fanSpeed >= 0 && fanSpeed === codes.lastIndexOf(code) ? fanSpeed : undefined;
 }
 
 /** Returns null for an unknown mode, or for cool or heat without a valid temperature. */

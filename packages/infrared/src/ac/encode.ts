@@ -28,8 +28,10 @@ export function writeSettings(layout: AcLayout, message: Uint8Array, state: AcFr
   }
 
   const { fan, swing } = layout;
+  const rule = layout.modeRules?.[mode];
   if (fanSpeed !== undefined) {
-    const fanCode = fanSpeed === 0 ? fan.auto : fan.speeds[fanSpeed - 1];
+    const { auto, speeds } = rule?.fanCodes ?? fan;
+    const fanCode = fanSpeed === 0 ? auto : speeds[fanSpeed - 1];
     if (fanCode === undefined) return false;
     writeField(message, fan.field, fanCode);
   }
@@ -43,7 +45,7 @@ export function writeSettings(layout: AcLayout, message: Uint8Array, state: AcFr
     writeField(message, swing.field, state.swing ? swing.on : swing.off);
   }
 
-  applyAssignments(message, layout.modeRules?.[mode]?.fixed);
+  applyAssignments(message, rule?.fixed);
   return true;
 }
 

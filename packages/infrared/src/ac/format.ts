@@ -12,6 +12,12 @@ type PowerKey =
   /** Off is a message without settings, recognised by `pattern`. Any other message means on. */
   | { kind: 'offMessage'; pattern: readonly Assignment[] };
 
+interface FanCodes {
+  auto?: number;
+  /** From slowest to fastest. */
+  speeds: readonly number[];
+}
+
 interface ModeRule {
   /** Narrows the temperature scale, in degrees Celsius. Null when the unit ignores the temperature. */
   range?: readonly [minC: number, maxC: number] | null;
@@ -20,6 +26,8 @@ interface ModeRule {
    * fan speed removes that setting from the mode. They also tell apart modes that share a code.
    */
   fixed?: readonly Assignment[];
+  /** For formats that keep mode and fan speed in one field: all the codes of this mode. */
+  fanCodes?: FanCodes;
 }
 
 /** Where a message keeps its settings. */
@@ -30,8 +38,7 @@ export interface AcLayout {
   temperature: TemperatureScale;
   /** The first that applies replaces `temperature`. */
   otherScales?: readonly ConditionalScale[];
-  /** `speeds` holds the codes from slowest to fastest. */
-  fan: { field: Field; auto?: number; speeds: readonly number[] };
+  fan: FanCodes & { field: Field };
   /** Vertical swing. Any code but `on` is a fixed vane position, which a template keeps. */
   swing?: { field: Field; on: number; off: number };
   /** Timers, clocks and one-shot keys. A heard message takes these from the first template. */

@@ -56,7 +56,7 @@ export function identifyAc(timings: readonly number[]): AcMatch[] {
   const readings: Reading[] = [];
   for (const { format, wire } of FORMAT_WIRES) {
     const [first, ...repeats] = startIndexes
-      .filter(startIndex => wire.matchesHeader(timings, startIndex))
+      .filter(startIndex => wire.canStartAt(timings, startIndex))
       .flatMap(startIndex => readCopy(format, wire, timings, startIndex) ?? []);
     if (first && repeats.every(repeat => isDeepStrictEqual(repeat.decoded, first.decoded))) {
       readings.push(first);

@@ -3,7 +3,6 @@ import { selectBit, selectBits, selectBytes } from '../fields';
 import type { Assignment } from '../fields';
 import type { AcFormat } from '../format';
 import { createDistanceSymbols, createPulseWire } from '../wire/pulse-wire';
-import type { Wire } from '../wire/wire';
 
 const HEADER = [5060, 2140];
 const TEMPERATURE = selectBits(17, 1, 6);
@@ -12,21 +11,16 @@ const NO_TEMPERATURE: Assignment = [TEMPERATURE, 8];
 const MODE_FEATURES = [...selectBit(12, 4), ...selectBit(12, 6)];
 const MODE_KEY = selectBit(13, 2);
 
-function createWire(settingsByteCount: number): Wire {
-  return createPulseWire({
+const daikin176: AcFormat = {
+  id: 'daikin-176',
+  wire: createPulseWire({
     symbols: createDistanceSymbols(370, 710, 1780),
     sections: [
       { header: HEADER, data: selectBytes(0, 7) },
-      { header: HEADER, data: selectBytes(7, settingsByteCount) },
+      { header: HEADER, data: selectBytes(7, 15) },
     ],
     gapUs: 29_400,
-  });
-}
-
-const daikin176: AcFormat = {
-  id: 'daikin-176',
-  protocol: 'daikin-176',
-  wire: createWire(15),
+  }),
   templates: [
     '11da1718040000 11da171800 73 0000000000 060020',
     '11da1718040000 11da171800 53 0000000000 060020',
@@ -46,13 +40,4 @@ const daikin176: AcFormat = {
   checks: [createByteSum(0, 6), createByteSum(7, 21)],
 };
 
-const daikin200: AcFormat = {
-  ...daikin176,
-  id: 'daikin-200',
-  wire: createWire(18),
-  templates: ['11da1748040000 11da174800 73 0000000000 000020'],
-  swing: undefined,
-  checks: [createByteSum(0, 6), createByteSum(7, 24)],
-};
-
-export const DAIKIN_176_FORMATS = [daikin176, daikin200];
+export const DAIKIN_176_FORMATS = [daikin176];

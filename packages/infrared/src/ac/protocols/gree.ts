@@ -11,6 +11,7 @@ const SWING_FLAG = selectBit(0, 6);
 const SLEEP = selectBit(0, 7);
 const TIMER = selectBits(1, 4, 8);
 const TURBO = selectBit(2, 4);
+/** Some models need this bit to start, and clear it when they stop. */
 const IONIZER = selectBit(2, 6);
 const HALF_DEGREE = selectBit(3, 2);
 
@@ -43,7 +44,7 @@ const gree: AcFormat = {
   id: 'gree',
   protocol: 'gree',
   wire: createPulseWire({ symbols: SYMBOLS, sections: createBlock(0) }),
-  templates: ['00002050 0020', '00006050 0020', '00006050 0000', '00002050 0022'],
+  templates: ['00006050 0020', '00002050 0020', '00006050 0000', '00002050 0022'],
   signature: [selectBits(3, 4, 4)],
   power: { kind: 'state', field: selectBit(0, 3), on: 1, off: 0 },
   mode: { field: selectBits(0, 0, 3), codes: { auto: 0, cool: 1, dry: 2, fan: 3, heat: 4 } },
@@ -67,8 +68,9 @@ const greeWifi: AcFormat = {
 };
 
 const SETTINGS = selectBytes(0, 3);
+const FINE_FAN_CODES = [0, 1, 3, 5];
 
-/** The second block repeats the settings and the fan speed. */
+/** The second block repeats the settings, and gives the fan speed on a scale of five. */
 const gree128: AcFormat = {
   ...greeWifi,
   id: 'gree-128',
@@ -79,7 +81,10 @@ const gree128: AcFormat = {
   ],
   derived: [
     { field: selectBytes(8, 3), compute: message => readField(message, SETTINGS) },
-    { field: selectBits(14, 4, 3), compute: message => readField(message, FAN) },
+    {
+      field: selectBits(14, 4, 3),
+      compute: message => FINE_FAN_CODES[readField(message, FAN)] ?? 0,
+    },
   ],
 };
 

@@ -11,6 +11,9 @@ const COUNTDOWN_AND_TURBO = [...selectBit(3, 3), ...selectBytes(4, 2)];
 const CLOCK_AND_TIMERS = [...selectBits(6, 0, 5), ...selectBytes(7, 5)];
 const ROOM_SENSOR = selectByte(12);
 const KEY = selectByte(15);
+/** Newer models also state the power that results from the toggle. */
+const HAS_POWER_STATE = selectBit(18, 5);
+const POWER_STATE = selectBit(18, 4);
 
 const hisense48: AcFormat = {
   id: 'hisense-48',
@@ -58,12 +61,11 @@ const hisense168: AcFormat = {
     ROOM_SENSOR,
     KEY,
   ],
-  // Models that set bit 5 of byte 18 also state the resulting power in bit 4.
-  derived: [{ field: selectBit(18, 4), compute: message => readField(message, selectBit(18, 5)) }],
+  derived: [{ field: POWER_STATE, compute: message => readField(message, HAS_POWER_STATE) }],
   onStart: [[KEY, 1]],
   onStop: [
     [KEY, 1],
-    [selectBit(18, 4), 0],
+    [POWER_STATE, 0],
   ],
   checks: [createByteXor(2, 13), createByteXor(14, 20)],
 };

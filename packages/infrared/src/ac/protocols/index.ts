@@ -3,9 +3,12 @@ import { AIRTON_FORMATS } from './airton';
 import { AIRWELL_FORMATS } from './airwell';
 import { AMCOR_FORMATS } from './amcor';
 import { ARGO_FORMATS } from './argo';
+import { CARRIER_32_FORMATS } from './carrier-32';
 import { CARRIER_64_FORMATS } from './carrier-64';
 import { CHIGO_FORMATS } from './chigo';
 import { CHIGO_48_FORMATS } from './chigo-48';
+import { CHUNLAN_FORMATS } from './chunlan';
+import { CONSUL_FORMATS } from './consul';
 import { COOLIX_FORMATS } from './coolix';
 import { CORONA_FORMATS } from './corona';
 import { DAIKIN_FORMATS } from './daikin';
@@ -36,6 +39,8 @@ import { MITSUBISHI_HEAVY_CASSETTE_FORMATS } from './mitsubishi-heavy-cassette';
 import { NEOCLIMA_FORMATS } from './neoclima';
 import { PANASONIC_FORMATS } from './panasonic';
 import { PANASONIC_32_FORMATS } from './panasonic-32';
+import { PROFIO_FORMATS } from './profio';
+import { REMKO_FORMATS } from './remko';
 import { RHOSS_FORMATS } from './rhoss';
 import { SAMSUNG_FORMATS } from './samsung';
 import { SANYO_FORMATS } from './sanyo';
@@ -57,9 +62,12 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...AIRWELL_FORMATS,
   ...AMCOR_FORMATS,
   ...ARGO_FORMATS,
+  ...CARRIER_32_FORMATS,
   ...CARRIER_64_FORMATS,
   ...CHIGO_FORMATS,
   ...CHIGO_48_FORMATS,
+  ...CHUNLAN_FORMATS,
+  ...CONSUL_FORMATS,
   ...COOLIX_FORMATS,
   ...CORONA_FORMATS,
   ...DAIKIN_FORMATS,
@@ -90,6 +98,8 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...NEOCLIMA_FORMATS,
   ...PANASONIC_FORMATS,
   ...PANASONIC_32_FORMATS,
+  ...PROFIO_FORMATS,
+  ...REMKO_FORMATS,
   ...RHOSS_FORMATS,
   ...SAMSUNG_FORMATS,
   ...SANYO_FORMATS,

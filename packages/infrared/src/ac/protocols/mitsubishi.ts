@@ -3,6 +3,8 @@ import { selectBit, selectBits, selectBytes } from '../fields';
 import type { AcFormat } from '../format';
 import { createDistanceSymbols, createPulseWire } from '../wire/pulse-wire';
 
+const SYMBOLS = createDistanceSymbols(430, 420, 1270);
+const SECTION = { header: [3400, 1700], data: selectBytes(0, 18) };
 const TEMPERATURE = selectBits(7, 0, 4);
 const HALF_DEGREE = selectBit(7, 4);
 const MODE_DETAIL = selectBits(8, 0, 3);
@@ -11,9 +13,10 @@ const CLOCK_AND_TIMERS = selectBytes(10, 4);
 
 const mitsubishi: AcFormat = {
   id: 'mitsubishi',
+  protocol: 'mitsubishi',
   wire: createPulseWire({
-    symbols: createDistanceSymbols(430, 420, 1270),
-    sections: [{ header: [3400, 1700], data: selectBytes(0, 18) }],
+    symbols: SYMBOLS,
+    sections: [SECTION],
     gapUs: 13_000,
     copyCount: 2,
   }),
@@ -45,4 +48,16 @@ const mitsubishi: AcFormat = {
   checks: [createByteSum(0, 17)],
 };
 
-export const MITSUBISHI_FORMATS = [mitsubishi];
+/** Sends the five signature bytes on their own, then one copy of the message. */
+const mitsubishi184: AcFormat = {
+  ...mitsubishi,
+  id: 'mitsubishi-184',
+  wire: createPulseWire({
+    symbols: SYMBOLS,
+    sections: [{ ...SECTION, data: selectBytes(0, 5) }, SECTION],
+    gapUs: 9100,
+  }),
+  templates: [mitsubishi.templates[0]],
+};
+
+export const MITSUBISHI_FORMATS = [mitsubishi, mitsubishi184];

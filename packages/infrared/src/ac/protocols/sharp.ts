@@ -19,7 +19,7 @@ const sharp: AcFormat = {
   }),
   templates: [
     'aa5acf10 00010000 088000e001',
-    'aa5acf10 c0010000 088000e001',
+    'aa5acf10 c0010200 088000e001',
     'aa5acf10 00010000 088000f001',
   ],
   signature: [selectBytes(0, 4)],

@@ -17,7 +17,8 @@ const tcl: AcFormat = {
     sections: [{ header: [3060, 1600], data: DATA }],
   }),
   templates: ['23cb260100 20000000 00000080', '23cb260100 20'],
-  signature: [selectBytes(0, 4)],
+  // Type 2 in the low nibble of byte 3 marks an optional message that precedes the settings.
+  signature: [selectBits(0, 0, 28)],
   power: { kind: 'state', field: selectBit(5, 2), on: 1, off: 0 },
   mode: { field: selectBits(6, 0, 4), codes: { heat: 1, dry: 2, cool: 3, fan: 7, auto: 8 } },
   modeRules: { dry: { range: null }, fan: { range: null }, auto: { range: null } },

@@ -53,7 +53,7 @@ export function createManchesterWire(options: ManchesterWireOptions): Wire {
   const headerMark = [headerLevels.indexOf('0') * halfPeriodUs];
   return {
     byteCount: Math.ceil(bitCount / 8),
-    matchesHeader: (timings, startIndex) => matchesDurations(timings, startIndex, headerMark),
+    canStartAt: (timings, startIndex) => matchesDurations(timings, startIndex, headerMark),
     readMessage,
     writeFrame,
   };

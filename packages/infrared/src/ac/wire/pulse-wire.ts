@@ -65,9 +65,11 @@ function measureErrorUs(symbol: PulseSymbol, markUs: number, spaceUs: number): n
 
 function findNearestSymbol(
   symbols: readonly PulseSymbol[],
-  markUs: number,
-  spaceUs: number,
+  timings: readonly number[],
+  markIndex: number,
 ): { value: number; errorUs: number } {
+  const markUs = timings[markIndex] ?? NaN;
+  const spaceUs = timings[markIndex + 1] ?? NaN;
   const nearest = { value: 0, errorUs: Infinity };
   symbols.forEach((symbol, value) => {
     const errorUs = measureErrorUs(symbol, markUs, spaceUs);
@@ -101,6 +103,14 @@ export function createPulseWire(options: PulseWireOptions): Wire {
   const symbolCount = sections.flatMap(section => section.symbolBits).length;
   const byteCount = (Math.max(...options.sections.flatMap(section => section.data)) >> 3) + 1;
 
+  function canStartAt(timings: readonly number[], startIndex: number): boolean {
+    return (
+      startIndex + symbolCount * 2 < timings.length &&
+      matchesDurations(timings, startIndex, firstHeader) &&
+      findNearestSymbol(symbols, timings, startIndex + firstHeader.length).errorUs < Infinity
+    );
+  }
+
   function readMessage(
     timings: readonly number[],
     startIndex: number,
@@ -113,7 +123,7 @@ export function createPulseWire(options: PulseWireOptions): Wire {
       if (!matchesDurations(timings, index, section.header)) return null;
       index += section.header.length;
       for (const bitIndexes of section.symbolBits) {
-        const symbol = findNearestSymbol(symbols, timings[index] ?? NaN, timings[index + 1] ?? NaN);
+        const symbol = findNearestSymbol(symbols, timings, index);
         if (symbol.errorUs === Infinity) return null;
         let shift = bitIndexes.length;
         for (const bitIndex of bitIndexes) {
@@ -156,10 +166,5 @@ export function createPulseWire(options: PulseWireOptions): Wire {
     return { carrierHz, timings };
   }
 
-  return {
-    byteCount,
-    matchesHeader: (timings, startIndex) => matchesDurations(timings, startIndex, firstHeader),
-    readMessage,
-    writeFrame,
-  };
+  return { byteCount, canStartAt, readMessage, writeFrame };
 }

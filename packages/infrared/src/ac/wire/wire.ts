@@ -11,7 +11,7 @@ export interface WireReading {
 export interface Wire {
   byteCount: number;
   /** Cheap test of whether a message may begin at the mark `timings[startIndex]`. */
-  matchesHeader(timings: readonly number[], startIndex: number): boolean;
+  canStartAt(timings: readonly number[], startIndex: number): boolean;
   /** Fills `message` from one copy in `timings`. Returns null when any duration does not fit. */
   readMessage(
     timings: readonly number[],
@@ -37,9 +37,10 @@ export function matchesDurations(
   startIndex: number,
   expected: readonly number[],
 ): boolean {
-  return expected.every((expectedUs, offset) => {
-    const actualUs = timings[startIndex + offset];
-    const toleranceUs = Math.max(MAX_SKEW_US, expectedUs * FRAMING_TOLERANCE);
-    return actualUs !== undefined && Math.abs(actualUs - expectedUs) <= toleranceUs;
-  });
+  let index = startIndex;
+  for (const expectedUs of expected) {
+    const errorUs = Math.abs((timings[index++] ?? Infinity) - expectedUs);
+    if (errorUs > MAX_SKEW_US && errorUs > expectedUs * FRAMING_TOLERANCE) return false;
+  }
+  return true;
 }
