@@ -1,6 +1,7 @@
 import { KEY_ROLES, type ApplianceType, type KeyRole } from '@hearthbeam/contract';
 import { identifyAc } from '../ac';
 import { findPowerKey, formatKeySetId, isPowerRole, type KeySet } from '../keys/key-set';
+import { isSameKeyCode } from '../keys/protocol';
 import { findRoleByName } from './key-names';
 import type { FlipperSignal } from './parse-file';
 
@@ -13,6 +14,13 @@ const ROLES_BY_TYPE: Record<Exclude<ApplianceType, 'ac'>, readonly KeyRole[]> = 
   fan: ['speed', 'speedUp', 'speedDown'],
   light: ['brightnessUp', 'brightnessDown'],
   other: KEY_ROLES,
+};
+
+/** "Light off" is a light's power key, but not a ceiling fan's. */
+const DEVICE_WORDS: Partial<Record<ApplianceType, RegExp>> = {
+  tv: /tv/i,
+  fan: /fan/i,
+  light: /led|lamp|light/i,
 };
 
 /** The first entry whose role a remote has decides its type. */
@@ -39,6 +47,14 @@ function findAcCodeSet(signals: readonly FlipperSignal[]): string | null {
   return null;
 }
 
+/** One code for both on and off is a toggle, which must not be sent to an appliance that is already off. */
+function mergeEqualPowerKeys(keySet: KeySet): KeySet {
+  const { powerOn, powerOff, ...otherKeys } = keySet;
+  return powerOn && powerOff && isSameKeyCode(powerOn, powerOff)
+    ? { power: powerOn, ...otherKeys }
+    : keySet;
+}
+
 export function inferTypeFromSignals(signals: readonly FlipperSignal[]): ApplianceType {
   if (findAcCodeSet(signals.filter(({ code }) => !code))) return 'ac';
   const roles = new Set(signals.map(({ name }) => findRoleByName(name)));
@@ -54,11 +70,14 @@ export function convertToCodeSet(
   const keySet: KeySet = {};
   const unreadableSignals: FlipperSignal[] = [];
   for (const signal of signals) {
-    const role = findRoleByName(signal.name);
+    const role =
+      findRoleByName(signal.name) ??
+      findRoleByName(signal.name.replace(DEVICE_WORDS[type] ?? '', ''));
     if (!role || keySet[role] || !(isPowerRole(role) || ROLES_BY_TYPE[type].includes(role)))
       continue;
     if (signal.code) keySet[role] = signal.code;
     else unreadableSignals.push(signal);
   }
-  return { codeSet: findPowerKey(keySet) ? formatKeySetId(keySet) : null, unreadableSignals };
+  const codeSet = findPowerKey(keySet) ? formatKeySetId(mergeEqualPowerKeys(keySet)) : null;
+  return { codeSet, unreadableSignals };
 }

@@ -6,7 +6,6 @@ const VOLUME = '(v|vol|volume)';
 const CHANNEL = '(p|ch|chn|chan|chann|channel|prog|program)';
 const SPEED = '(fan|speed|fanspeed|spd|strength)';
 const BRIGHTNESS = '(bright|brightnes|brightness|dim|dimmer|light|led|lum|lux)';
-const DEVICE = '(tv|fan|led|lamp|light|all)?';
 const POWER = '(power|pwr)';
 
 function joinInEitherOrder(subject: string, direction: string): string {
@@ -14,11 +13,11 @@ function joinInEitherOrder(subject: string, direction: string): string {
 }
 
 const NAME_PATTERNS: Record<KeyRole, string> = {
-  power: `${DEVICE}(${POWER}(toggle)?|standby|${POWER}?(onoff|offon))`,
-  powerOn: `${DEVICE}(${POWER}|turn)?on`,
-  powerOff: `${DEVICE}(${POWER}|turn)?off`,
-  volumeUp: joinInEitherOrder(VOLUME, UP),
-  volumeDown: joinInEitherOrder(VOLUME, DOWN),
+  power: `${POWER}(toggle)?|standby|${POWER}?(onoff|offon)`,
+  powerOn: `(${POWER}|turn)?on`,
+  powerOff: `(${POWER}|turn)?off`,
+  volumeUp: VOLUME + UP,
+  volumeDown: VOLUME + DOWN,
   mute: `${VOLUME}?(mute|muting)`,
   channelUp: CHANNEL + UP,
   channelDown: CHANNEL + DOWN,

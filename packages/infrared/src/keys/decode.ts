@@ -31,35 +31,29 @@ function measureError(timings: readonly number[], position: number, pulses: Puls
   return Math.abs(markErrorUs) + Math.abs(markErrorUs + spaceErrorUs);
 }
 
-const MAX_HALF_BIT_COUNT = 100;
-
-/** Spells `pulses` as one digit per half-bit: 1 for mark, 0 for space. */
-function spellHalfBits(pulses: Pulses, halfBitUs: number): string {
-  let halfBits = '';
-  for (const pulse of pulses) {
-    const count = Math.min(MAX_HALF_BIT_COUNT, Math.round(Math.abs(pulse) / halfBitUs));
-    halfBits += (pulse > 0 ? '1' : '0').repeat(count);
-  }
-  return halfBits;
-}
-
+/** Reads symbols on a grid of half-bits, where one timing can span the end of a symbol and the next's start. */
 function createBiphaseReader(
   timings: readonly number[],
   start: number,
   halfBitUs: number,
 ): SymbolReader {
-  const pulses = timings
-    .slice(start, start + MAX_HALF_BIT_COUNT)
-    .map((duration, index) => (index % 2 === 0 ? duration : -duration));
-  // A frame may end in a half-bit of space, which a capture does not show.
-  const halfBits = `${spellHalfBits(pulses, halfBitUs)}0`;
-  let position = 0;
-  return alternatives => {
-    const spellings = alternatives.map(symbol => spellHalfBits(symbol, halfBitUs));
-    const index = spellings.findIndex(spelling => halfBits.startsWith(spelling, position));
-    position += spellings[index]?.length ?? 0;
-    return index;
-  };
+  let cursor = { index: start, usedHalfBits: 0 };
+
+  /** Moves the cursor past `pulses` if they are next. Past the last timing, the space is endless. */
+  function consumePulses(pulses: Pulses): boolean {
+    let { index, usedHalfBits } = cursor;
+    for (const pulse of pulses) {
+      const availableHalfBits = Math.round((timings[index] ?? Infinity) / halfBitUs);
+      usedHalfBits += Math.abs(pulse) / halfBitUs;
+      const isMarkNext = index % 2 === 0;
+      if (pulse > 0 !== isMarkNext || usedHalfBits > availableHalfBits) return false;
+      if (usedHalfBits === availableHalfBits) [index, usedHalfBits] = [index + 1, 0];
+    }
+    cursor = { index, usedHalfBits };
+    return true;
+  }
+
+  return alternatives => alternatives.findIndex(consumePulses);
 }
 
 /** Reads the likeliest field values, without checking complements, constants or checksums. */

@@ -13,7 +13,7 @@ const TYPE_KEYWORDS: [ApplianceType, string][] = [
     'other',
     'projector|(cable|tv|set top) box|streaming device|tv tuner|(dvd|cd) player|blu ray|vcr|camera|heater',
   ],
-  ['ac', 'ac|air conditioner'],
+  ['ac', 'ac(?![0-9])|air conditioner'],
   ['speaker', 'speaker|sound ?bar|(audio and video |av )?receiver|amplifier|hi ?fi'],
   ['tv', '(hd)?tv|television'],
   ['fan', 'fan'],
@@ -23,7 +23,7 @@ const TYPE_KEYWORDS: [ApplianceType, string][] = [
 const TYPE_PATTERNS = TYPE_KEYWORDS.map(([type, keywords]) => ({
   type,
   wholeName: new RegExp(`^(${keywords})(e?s)?$`, 'i'),
-  word: new RegExp(`\\b(${keywords})(e?s)?\\b`, 'i'),
+  word: new RegExp(`\\b(${keywords})(e?s)?(?![a-z])`, 'i'),
 }));
 
 const MAX_BRAND_WORD_COUNT = 4;
