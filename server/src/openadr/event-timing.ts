@@ -118,8 +118,10 @@ function listSegments(
   });
 }
 
-function capOpenEnd({ start, end }: TimeRange, nowMs: number): number {
-  return end === Infinity ? Math.max(start, nowMs) + OPEN_ENDED_DURATION_MS : end;
+function capOpenEnd(range: TimeRange, nowMs: number): TimeRange {
+  if (range.end !== Infinity) return range;
+  const start = Math.max(range.start, nowMs);
+  return { start, end: start + OPEN_ENDED_DURATION_MS };
 }
 
 function requireSegmentCount(segmentCount: number): void {
@@ -134,7 +136,7 @@ function requireSegmentCount(segmentCount: number): void {
 function fitToDuration(segments: readonly Segment[], duration: number, nowMs: number): Segment[] {
   const start = Math.min(...segments.map(segment => segment.start));
   const cycleMs = Math.max(...segments.map(segment => segment.end)) - start;
-  const end = capOpenEnd({ start, end: start + duration }, nowMs);
+  const { end } = capOpenEnd({ start, end: start + duration }, nowMs);
   let shifts = [0];
   if (cycleMs > 0 && cycleMs < Infinity) {
     const firstCycle = Math.max(0, Math.floor((nowMs - start) / cycleMs));
@@ -176,10 +178,8 @@ export function getReductionPeriods(
       : segments;
   const ranges = fittedSegments
     .filter(segment => segment.isReduction)
-    .map(segment => ({
-      start: Math.round(segment.start),
-      end: Math.round(capOpenEnd(segment, nowMs)),
-    }))
+    .map(segment => capOpenEnd(segment, nowMs))
+    .map(({ start, end }) => ({ start: Math.round(start), end: Math.round(end) }))
     .filter(range => range.end > range.start);
   return mergeRanges(ranges)
     .filter(range => range.end > nowMs)
