@@ -46,7 +46,6 @@ async function startDevelopment(args: string[]): Promise<() => Promise<void>> {
 
   const vite = await createServer({
     configFile: join(import.meta.dirname, 'vite.config.ts'),
-    cacheDir: join(import.meta.dirname, `../node_modules/.vite/dev-${settings.DEV_APP_PORT}`),
     clearScreen: false,
     server: { host: '127.0.0.1', port: settings.DEV_APP_PORT, strictPort: true },
   });

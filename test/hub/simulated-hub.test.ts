@@ -17,7 +17,7 @@ async function connectHub() {
   const clock = { nowMs: 0 };
   const hub = new SimulatedHub({ now: () => clock.nowMs });
   const { port } = listener.address() as AddressInfo;
-  await hub.connect({ url: `mqtt://127.0.0.1:${port}`, hubId: '0a-0b' });
+  await hub.connect({ url: `mqtt://127.0.0.1:${port}`, hubId: '0a0b' });
   onTestFinished(async () => {
     await hub.disconnect();
     broker.close();
