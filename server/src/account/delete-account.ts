@@ -1,9 +1,8 @@
+import type { User } from '@hearthbeam/contract';
 import { clearRateLimits } from '../auth/rate-limits';
 import type { SessionService } from '../auth/sessions';
 import type { Transaction } from '../db/transaction';
-import { lockHome } from '../homes/lock-home';
 import type { SharingService } from '../sharing';
-import { requireUser } from './users';
 
 export interface DeletionDependencies {
   sessions: SessionService;
@@ -16,12 +15,11 @@ export interface DeletionDependencies {
 /** Rows that refer to the user's id go by cascade; those that hold their address are deleted here. */
 export async function deleteAccount(
   transaction: Transaction,
-  userId: string,
+  user: User,
   { sessions, sharing, onAppliancesDeleting, revokeHubs }: DeletionDependencies,
 ): Promise<void> {
   const { db } = transaction;
-  await lockHome(transaction, userId);
-  const user = await requireUser(db, userId);
+  const { id: userId, email } = user;
   const hubs = await db
     .selectFrom('hubs')
     .innerJoin('homes', 'homes.id', 'hubs.homeId')
@@ -38,8 +36,8 @@ export async function deleteAccount(
   await sessions.endSessions(transaction, eb => eb('userId', '=', userId));
   if (applianceIds.length > 0) await onAppliancesDeleting(transaction, applianceIds);
   await sharing.deleteReceivedShares(transaction, user);
-  await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-  await clearRateLimits(db, [userId, user.email]);
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await clearRateLimits(db, [userId, email]);
   await db.deleteFrom('users').where('id', '=', userId).execute();
   transaction.afterCommit(() => revokeHubs(hubs.map(hub => hub.id)));
 }

@@ -1,9 +1,9 @@
 import { NOTICE_TOPICS, routes } from '@hearthbeam/contract';
 import type { ServerContext } from '../context';
-import { runTransaction, type Transaction } from '../db/transaction';
-import { lockHome } from '../homes/lock-home';
+import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import { isActiveAt, listParticipantIds } from '../sharing/share-queries';
+import { changeAccount } from './change-account';
 import { deleteAccount, type DeletionDependencies } from './delete-account';
 import { findTimeZone } from './time-zones';
 import { requireUser } from './users';
@@ -20,9 +20,7 @@ export function registerAccountRoutes(
   api.handle(routes.getAccount, ({ userId }) => requireUser(db, userId));
 
   api.handle(routes.updateAccount, ({ userId, body }) =>
-    runTransaction(db, async transaction => {
-      await lockHome(transaction, userId);
-      const user = await requireUser(transaction.db, userId);
+    changeAccount(db, userId, async (transaction, user) => {
       const displayName = body.displayName ?? user.displayName;
       const timeZone = body.timeZone ? findTimeZone(body.timeZone) : user.timeZone;
       if (!timeZone)
@@ -50,7 +48,9 @@ export function registerAccountRoutes(
   );
 
   api.handle(routes.deleteAccount, async ({ userId }) => {
-    await runTransaction(db, transaction => deleteAccount(transaction, userId, dependencies));
+    await changeAccount(db, userId, (transaction, user) =>
+      deleteAccount(transaction, user, dependencies),
+    );
     return {};
   });
 }

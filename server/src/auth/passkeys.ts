@@ -1,11 +1,10 @@
-import { routes, type Passkey } from '@hearthbeam/contract';
+import { routes, type Passkey, type RouteResponse } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
 import { nanoid } from 'nanoid';
-import { requireUser } from '../account/users';
+import { changeAccount } from '../account/change-account';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import { acquireLock, runTransaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import { getClientNetwork } from '../operations/ip-addresses';
 import { addMilliseconds } from '../runtime/clock';
@@ -59,11 +58,18 @@ export function registerPasskeyRoutes({
   log,
   settings,
 }: ServerContext): void {
-  async function storeChallenge(challenge: string, userId: string | null): Promise<string> {
+  async function storeChallenge(
+    challengeDb: Database,
+    userId: string | null,
+    options: { challenge: string },
+  ): Promise<RouteResponse<typeof routes.createSignInChallenge>> {
     const id = nanoid();
     const expiresAt = addMilliseconds(clock.now(), CHALLENGE_LIFETIME_MS);
-    await db.insertInto('passkeyChallenges').values({ id, userId, challenge, expiresAt }).execute();
-    return id;
+    await challengeDb
+      .insertInto('passkeyChallenges')
+      .values({ id, userId, challenge: options.challenge, expiresAt })
+      .execute();
+    return { challengeId: id, options };
   }
 
   /** Deletes the challenge before its response is verified, so that it is answered only once. */
@@ -88,7 +94,7 @@ export function registerPasskeyRoutes({
     const options = await requireRelyingParty(settings).createSignInOptions();
     const subject = getClientNetwork(clientIp);
     await consumeRateLimit(db, clock.now(), { name: 'passkeyChallenges', subject });
-    return { challengeId: await storeChallenge(options.challenge, null), options: { ...options } };
+    return storeChallenge(db, null, options);
   });
 
   api.handle(routes.verifyPasskey, async ({ body: { challengeId, credential, deviceName } }) => {
@@ -101,38 +107,41 @@ export function registerPasskeyRoutes({
         counter: Number(row.signatureCount),
       })
       .catch(refusePasskey);
-    await db
-      .updateTable('passkeys')
-      .set({ signatureCount, lastUsedAt: clock.now() })
-      .where('id', '=', id)
-      .execute();
-    const user = await requireUser(db, userId);
-    return { user, token: await createSession(db, clock.now(), { userId, deviceName }) };
+    return changeAccount(db, userId, async (transaction, user) => {
+      const now = clock.now();
+      await transaction.db
+        .updateTable('passkeys')
+        .set({ signatureCount, lastUsedAt: now })
+        .where('id', '=', id)
+        .execute();
+      return { user, token: await createSession(transaction.db, now, { userId, deviceName }) };
+    });
   });
 
   api.handle(routes.listPasskeys, async ({ userId }) => ({
     passkeys: (await listPasskeyRows(db, userId)).map(convertToPasskey),
   }));
 
-  api.handle(routes.createEnrolmentChallenge, async ({ userId }) => {
-    const options = await requireRelyingParty(settings).createEnrolmentOptions(
-      await requireUser(db, userId),
-      (await listPasskeyRows(db, userId)).map(row => row.credentialId),
-    );
-    await consumeRateLimit(db, clock.now(), { name: 'passkeyChallenges', subject: userId });
-    return {
-      challengeId: await storeChallenge(options.challenge, userId),
-      options: { ...options },
-    };
-  });
+  api.handle(routes.createEnrolmentChallenge, ({ userId }) =>
+    changeAccount(db, userId, async (transaction, user) => {
+      await consumeRateLimit(transaction.db, clock.now(), {
+        name: 'passkeyChallenges',
+        subject: userId,
+      });
+      const options = await requireRelyingParty(settings).createEnrolmentOptions(
+        user,
+        (await listPasskeyRows(transaction.db, userId)).map(row => row.credentialId),
+      );
+      return storeChallenge(transaction.db, userId, options);
+    }),
+  );
 
   api.handle(routes.createPasskey, async ({ userId, body }) => {
     const challenge = await consumeChallenge(body.challengeId, userId);
     const credential = await requireRelyingParty(settings)
       .verifyEnrolment(body.credential, challenge)
       .catch(refusePasskey);
-    const row = await runTransaction(db, async transaction => {
-      await acquireLock(transaction, `passkeys:${userId}`);
+    const row = await changeAccount(db, userId, async transaction => {
       if ((await listPasskeyRows(transaction.db, userId)).length >= MAX_PASSKEYS_PER_USER)
         throw new ApiError(
           'limit_reached',

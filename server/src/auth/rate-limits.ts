@@ -12,7 +12,7 @@ const TOO_MANY_TRIES = 'Too many wrong codes were entered.';
  * One network's share of an address's allowance is under half of it, so that a stranger on one
  * network cannot use up the allowance of the address's owner.
  */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesPerAddressAndNetwork: { maxCount: 5, windowMs: 15 * MINUTE_MS, message: TOO_MANY_CODES },
   codesPerAddress: { maxCount: 15, windowMs: 15 * MINUTE_MS, message: TOO_MANY_CODES },
   unusedCodesPerNetwork: { maxCount: 100, windowMs: 15 * MINUTE_MS, message: TOO_MANY_CODES },

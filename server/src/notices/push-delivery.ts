@@ -2,6 +2,7 @@ import { routes } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { acquireLock, runTransaction, type Transaction } from '../db/transaction';
+import { ApiError } from '../http/api-error';
 import type { JobQueues } from '../jobs/job-queues';
 import { convertToNotice } from './notice-rows';
 import type { PushSender } from './types';
@@ -55,6 +56,13 @@ export function startPushDelivery(
   api.handle(routes.registerPushToken, async ({ sessionId, body }) => {
     await runTransaction(db, async transaction => {
       await acquireLock(transaction, `push-token:${body.token}`);
+      const session = await transaction.db
+        .selectFrom('sessions')
+        .select('id')
+        .where('id', '=', sessionId)
+        .forKeyShare()
+        .executeTakeFirst();
+      if (!session) throw new ApiError('unauthorized', 'Sign in to continue.');
       // A phone that signed out while offline must stop receiving its previous user's notices.
       await transaction.db.deleteFrom('pushTokens').where('token', '=', body.token).execute();
       await transaction.db

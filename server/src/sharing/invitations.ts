@@ -1,13 +1,12 @@
 import { DAY_MS, DURATIONS_MS, LIMITS, routes, type Share } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import { nanoid } from 'nanoid';
-import { requireUser } from '../account/users';
+import { changeAccount } from '../account/change-account';
 import { requireOwnedAppliance } from '../appliances/access';
 import { consumeRateLimit } from '../auth/rate-limits';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { runTransaction, type Transaction } from '../db/transaction';
-import { lockHome } from '../homes/lock-home';
+import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import type { JobQueues } from '../jobs/job-queues';
 import type { Mailer } from '../mail/mailer';
@@ -140,7 +139,7 @@ export function registerInvitationRoute(
       {
         userId: invitee.id,
         senderId: share.ownerId,
-        deduplicationKey: `invitation:${share.id}`,
+        deduplicationKey: share.id,
         topic: 'invitations',
         title: 'New invitation',
         body: describeInvitation(share),
@@ -155,18 +154,15 @@ export function registerInvitationRoute(
     Promise.allSettled(batch.map(({ shareId }) => sendInvitationMail(shareId))),
   );
 
-  api.handle(routes.createShare, async ({ userId, body }) => {
-    const owner = await requireUser(db, userId);
-    if (body.memberEmail === owner.email)
-      throw new ApiError(
-        'invalid_input',
-        "That's your own address. Enter someone else's.",
-        'memberEmail',
-      );
-    const invitation = { ...body, ownerId: userId };
-
-    return runTransaction(db, async transaction => {
-      await lockHome(transaction, userId);
+  api.handle(routes.createShare, ({ userId, body }) =>
+    changeAccount(db, userId, async (transaction, owner) => {
+      if (body.memberEmail === owner.email)
+        throw new ApiError(
+          'invalid_input',
+          "That's your own address. Enter someone else's.",
+          'memberEmail',
+        );
+      const invitation = { ...body, ownerId: userId };
       const now = clock.now();
       await requireOwnership(transaction.db, invitation);
       await requireMemberCapacity(transaction.db, now, invitation);
@@ -177,6 +173,6 @@ export function registerInvitationRoute(
       await notifyInvitee(transaction, share);
       transaction.afterCommit(() => live.invalidate([userId], 'shares'));
       return share;
-    });
-  });
+    }),
+  );
 }

@@ -76,10 +76,16 @@ export function registerMembershipRoutes(
 
   async function endShare(
     transaction: Transaction,
-    { id, memberId, applianceIds }: Share,
+    { id, ownerId, memberId, applianceIds }: Share,
     status: 'declined' | 'revoked',
   ): Promise<void> {
     await transaction.db.updateTable('shares').set({ status }).where('id', '=', id).execute();
+    const notice = await transaction.db
+      .deleteFrom('notices')
+      .where(eb => eb.and({ senderId: ownerId, deduplicationKey: id }))
+      .returning('userId')
+      .executeTakeFirst();
+    if (notice) transaction.afterCommit(() => live.invalidate([notice.userId], 'notices'));
     if (!memberId) return;
     const removedIds = await removeAccess(transaction.db, memberId, applianceIds);
     if (removedIds.length > 0) await onAccessRevoked(transaction, memberId, removedIds);

@@ -175,6 +175,11 @@ describe('ending', () => {
     expect(await listReceived()).toEqual([]);
   });
 
+  test('withdrawing an invitation removes its notice', async () => {
+    await deleteShare(await sendInvitation());
+    expect(await member.call(routes.listNotices)).toEqual({ notices: [] });
+  });
+
   test('revoking one of two overlapping shares keeps what the other covers', async () => {
     await owner.shareWith(member, [bedroom]);
     await deleteShare(await owner.shareWith(member, [bedroom, kitchen]));
