@@ -33,7 +33,8 @@ async function createSettings() {
 
 function runDevCommand(settings: Record<string, string>, args: string[] = []) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts', ...args], {
-    env: { ...process.env, ...settings },
+    // Under Vitest's NODE_ENV, Vite would rebuild the cache that a running dev stack reads.
+    env: { ...process.env, NODE_ENV: undefined, ...settings },
   });
   let output = '';
   child.stdout.on('data', chunk => (output += chunk));
