@@ -18,6 +18,10 @@ function getPushToken(): string {
 export function createPushNotifications({ store }: BenchClient): PushNotifications {
   const hasPermission = (): Promise<boolean> =>
     Promise.resolve(!store.getState().phone.areNotificationsRefused);
+  // `?tappedLink=inbox` stands for a tap on a notification that launched the app.
+  let launchTap = tapMessageSchema.safeParse(
+    Object.fromEntries(new URLSearchParams(location.search)),
+  ).data;
 
   return {
     requestPermission: hasPermission,
@@ -32,6 +36,8 @@ export function createPushNotifications({ store }: BenchClient): PushNotificatio
         if (origin === location.origin && message.success) listener(message.data.tappedLink);
       }
       addEventListener('message', handleMessage);
+      if (launchTap) listener(launchTap.tappedLink);
+      launchTap = undefined;
       return () => removeEventListener('message', handleMessage);
     },
     // The bench already shows the push that the server sent for this notice.
