@@ -10,6 +10,11 @@ const DISCARD_PROMPT = {
   isDestructive: true,
 };
 
+/** Resolves to whether the user agreed to lose their input. */
+export function confirmDiscard(prompt?: Partial<typeof DISCARD_PROMPT>): Promise<boolean> {
+  return requestConfirmation({ ...DISCARD_PROMPT, ...prompt });
+}
+
 /**
  * Asks before the screen is left while `hasChanges`. Returns the function that disables the guard:
  * call it after a successful save, before navigating.
@@ -26,7 +31,7 @@ export function useDiscardGuard(
       navigation.dispatch(data.action);
       return;
     }
-    void requestConfirmation({ ...DISCARD_PROMPT, ...prompt }).then(isConfirmed => {
+    void confirmDiscard(prompt).then(isConfirmed => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

@@ -1,0 +1,50 @@
+import type { Appliance, Hub } from '@hearthbeam/contract';
+import { useShallow } from 'zustand/react/shallow';
+import { PairingFlow, type PairingOptions } from '../../domain/setup/pairing-flow';
+import * as appliancesService from '../../infrastructure/services/appliances.service';
+import * as hubsService from '../../infrastructure/services/hubs.service';
+import { getDeviceServices } from './device-services';
+import { useHomesStore } from './homes.store';
+
+/** The returned function resolves once the homes store shows the result of `save`. */
+function withHomesRefresh<Args extends unknown[]>(
+  save: (...args: Args) => Promise<unknown>,
+): (...args: Args) => Promise<void> {
+  return async (...args) => {
+    await save(...args);
+    await useHomesStore.getState().refresh();
+  };
+}
+
+export const { restartHub } = hubsService;
+export const updateHub = withHomesRefresh(hubsService.updateHub);
+export const deleteHub = withHomesRefresh(hubsService.deleteHub);
+export const createAppliance = withHomesRefresh(appliancesService.createAppliance);
+export const updateAppliance = withHomesRefresh(appliancesService.updateAppliance);
+export const createLearnedKey = withHomesRefresh(appliancesService.createLearnedKey);
+export const updateLearnedKey = withHomesRefresh(appliancesService.updateLearnedKey);
+export const deleteLearnedKey = withHomesRefresh(appliancesService.deleteLearnedKey);
+
+export function createPairingFlow(
+  options: Pick<PairingOptions, 'existingHub' | 'onStateChange' | 'onSendError'>,
+): PairingFlow {
+  const { permissions, hubProvisioner } = getDeviceServices();
+  return new PairingFlow({ ...options, permissions, hubProvisioner, hubsService });
+}
+
+export function useHub(hubId: string): Hub | undefined {
+  return useHomesStore(({ data }) => data?.[0]?.hubs.find(hub => hub.id === hubId));
+}
+
+/** The hubs that can take appliances. */
+export function usePairedHubs(): Hub[] {
+  return useHomesStore(
+    useShallow(({ data }) => data?.[0]?.hubs.filter(hub => hub.status !== 'pairing') ?? []),
+  );
+}
+
+export function useHubAppliances(hubId: string): Appliance[] {
+  return useHomesStore(
+    useShallow(({ data }) => data?.[0]?.appliances.filter(item => item.hubId === hubId) ?? []),
+  );
+}
