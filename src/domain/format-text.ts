@@ -32,3 +32,9 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f\s_./&'’-]/g, '');
 }
+
+/** The matcher tests whether normalized text contains every word of `query`, in any order. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = query.split(/[\s,()]+/).map(normalizeSearchText);
+  return normalizedText => words.every(word => normalizedText.includes(word));
+}

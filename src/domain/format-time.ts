@@ -6,6 +6,11 @@ export function formatClockTime(timestamp: string): string {
   return moment(timestamp).format('HH:mm');
 }
 
+/** "3 Jul 2027", in the phone's time zone. */
+export function formatDate(timestamp: string): string {
+  return moment(timestamp).format('D MMM YYYY');
+}
+
 /** "20:41", "Yesterday 20:41" or "3 Jul 20:41", in the phone's time zone. */
 export function formatTimestamp(timestamp: string, nowMs: number = Date.now()): string {
   const dateAndTime = 'D MMM HH:mm';

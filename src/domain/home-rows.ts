@@ -54,11 +54,17 @@ export function getGreeting(hour: number): string {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-/** "My home · 1 of 2 hubs online". A hub that is still pairing is not counted. */
-export function describeHome({ name, hubs }: Home): string {
+/** "1 of 2 hubs online", or null without hubs. A hub that is still pairing is not counted. */
+export function describeHubs(hubs: Home['hubs']): string | null {
   const pairedCount = hubs.filter(hub => hub.status !== 'pairing').length;
   const onlineCount = hubs.filter(hub => hub.status === 'online').length;
-  if (pairedCount === 0) return name;
-  if (pairedCount === 1) return `${name} · 1 hub ${onlineCount === 1 ? 'online' : 'offline'}`;
-  return `${name} · ${onlineCount} of ${pairedCount} hubs online`;
+  if (pairedCount === 0) return null;
+  if (pairedCount === 1) return `1 hub ${onlineCount === 1 ? 'online' : 'offline'}`;
+  return `${onlineCount} of ${pairedCount} hubs online`;
+}
+
+/** "My home · 1 of 2 hubs online". */
+export function describeHome({ name, hubs }: Home): string {
+  const hubsText = describeHubs(hubs);
+  return hubsText ? `${name} · ${hubsText}` : name;
 }

@@ -8,13 +8,17 @@ const INDICATOR_ICONS = {
 } as const;
 
 interface CheckRowProps extends Omit<ListRowProps, 'accessory'> {
-  checked: boolean;
+  /** `mixed` is for a checkbox that stands for several others. */
+  checked: boolean | 'mixed';
   onPress: () => void;
   role?: keyof typeof INDICATOR_ICONS;
 }
 
 export function CheckRow({ checked, role = 'checkbox', ...rowProps }: CheckRowProps): ReactElement {
-  const icon = INDICATOR_ICONS[role][checked ? 'checked' : 'unchecked'];
+  const icon =
+    checked === 'mixed'
+      ? 'indeterminate-check-box'
+      : INDICATOR_ICONS[role][checked ? 'checked' : 'unchecked'];
   return (
     <ListRow
       dense

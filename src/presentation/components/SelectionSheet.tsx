@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
-import { normalizeSearchText } from '../../domain/format-text';
-import { createThemedStyles, FONTS, RADIUS, SPACING, useColors } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { createSearchMatcher, normalizeSearchText } from '../../domain/format-text';
+import { SPACING } from '../theme';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { ErrorState } from './ErrorState';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { SearchField } from './SearchField';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
@@ -33,6 +34,8 @@ interface SelectionSheetProps<Value> extends Pick<
   /** By default, only long lists have a search field. */
   searchable?: boolean;
   searchLabel?: string;
+  /** Replaces the default search of labels and details. */
+  searchOptions?: (query: string) => readonly SelectionOption<Value>[];
   emptyMessage?: string;
   /** Renders a row after the matches, such as "Add “{query}”". `query` is trimmed. */
   renderQueryRow?: (query: string) => ReactNode;
@@ -92,6 +95,7 @@ export function SelectionSheet<Value>(props: SelectionSheetProps<Value>): ReactE
 function SearchableOptions<Value>({
   options,
   searchLabel = 'Search',
+  searchOptions,
   emptyMessage = 'No matches. Check the spelling.',
   renderOption,
   renderQueryRow,
@@ -100,36 +104,18 @@ function SearchableOptions<Value>({
 }: SelectionSheetProps<Value> & {
   renderOption: (option: SelectionOption<Value>) => ReactElement;
 }): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => {
-    const searchText = normalizeSearchText(query);
+    if (searchOptions) return searchOptions(query);
+    const isMatch = createSearchMatcher(query);
     return options?.filter(({ label, detail = '' }) =>
-      normalizeSearchText(label + detail).includes(searchText),
+      isMatch(normalizeSearchText(label + detail)),
     );
-  }, [options, query]);
+  }, [options, query, searchOptions]);
 
   return (
     <View style={styles.body}>
-      <View style={styles.search}>
-        <TextInput
-          role="searchbox"
-          aria-label={searchLabel}
-          placeholder={searchLabel}
-          placeholderTextColor={colors.tertiary}
-          selectionColor={colors.primary}
-          autoCorrect={false}
-          returnKeyType="search"
-          clearButtonMode="while-editing"
-          value={query}
-          onChangeText={setQuery}
-          style={styles.searchInput}
-        />
-        <View style={styles.searchIcon}>
-          <Icon name="search" color="tertiary" />
-        </View>
-      </View>
+      <SearchField label={searchLabel} value={query} onChange={setQuery} />
       {matches ? (
         <FlashList
           data={matches}
@@ -153,20 +139,8 @@ function SearchableOptions<Value>({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   // A fixed height keeps the search field still while the matches change.
   body: { height: 520, flexShrink: 1 },
-  search: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, justifyContent: 'center' },
-  searchInput: {
-    ...FONTS.regular,
-    fontSize: 17,
-    minHeight: 48,
-    paddingLeft: 44,
-    paddingRight: 12,
-    borderRadius: RADIUS.md,
-    color: colors.text,
-    backgroundColor: colors.background,
-  },
-  searchIcon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   message: { padding: SPACING.md },
-}));
+});

@@ -9,7 +9,7 @@ import {
   removeAppliance,
 } from '../../domain/homes';
 import * as appliancesService from '../../infrastructure/services/appliances.service';
-import { listHomes } from '../../infrastructure/services/homes.service';
+import * as homesService from '../../infrastructure/services/homes.service';
 import { liveEvents } from './app-events';
 import { createResourceStore } from './create-resource-store';
 
@@ -17,7 +17,7 @@ import { createResourceStore } from './create-resource-store';
 export const useHomesStore = createResourceStore({
   cacheKey: 'homes',
   schema: z.array(homeSchema),
-  load: listHomes,
+  load: homesService.listHomes,
   invalidatedBy: 'homes',
   reconcile: reconcileHomes,
 });
@@ -39,6 +39,13 @@ export function getAppliance(applianceId: string): Appliance | undefined {
 export function useAppliances(): Appliance[] {
   const homes = useHomesStore(state => state.data);
   return useMemo(() => homes?.flatMap(home => home.appliances) ?? [], [homes]);
+}
+
+export async function renameHome(homeId: string, name: string): Promise<void> {
+  await homesService.renameHome(homeId, name);
+  useHomesStore
+    .getState()
+    .update(homes => homes.map(home => (home.id === homeId ? { ...home, name } : home)));
 }
 
 export const { getApplianceDependents } = appliancesService;

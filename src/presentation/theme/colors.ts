@@ -13,8 +13,10 @@ export const LIGHT_COLORS = {
   primaryFill: '#1E40AF',
   /** Text and icons on `primaryFill` or on a tone's foreground. */
   onFill: '#FFFFFF',
-  /** A button on `primaryFill`. */
+  /** A button, or press feedback, on `primaryFill`. */
   fillHighlight: '#FFFFFF33',
+  /** Press feedback on a tint. */
+  tintShade: '#00000024',
   primary: '#1E40AF',
   primaryTint: '#EFF6FF',
   success: '#047857',
@@ -31,6 +33,8 @@ export const LIGHT_COLORS = {
   /** The logo's colours, which are the same in both themes. */
   brand: '#1E40AF',
   onBrand: '#FFFFFF',
+  /** The in-app notice banner, whose text is `onBrand`. */
+  banner: '#0D2347',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -60,4 +64,5 @@ export const DARK_COLORS: Colors = {
   neutral: '#CBD5E1',
   neutralTint: '#334155',
   scrim: '#000000B3',
+  banner: '#1E3A8A',
 };

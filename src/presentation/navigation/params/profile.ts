@@ -4,4 +4,7 @@ import type { SharingParamList } from './sharing';
 export type ProfileStackParamList = SetupParamList &
   SharingParamList & {
     Profile: undefined;
+    Passkeys: undefined;
+    SignedInDevices: undefined;
+    DeleteAccount: undefined;
   };

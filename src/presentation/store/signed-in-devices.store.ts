@@ -1,0 +1,18 @@
+import { sessionSchema } from '@hearthbeam/contract';
+import { z } from 'zod';
+import { deleteSession, listSessions } from '../../infrastructure/services/account.service';
+import { createResourceStore } from './create-resource-store';
+
+export const useSignedInDevicesStore = createResourceStore({
+  cacheKey: 'sessions',
+  schema: z.array(sessionSchema),
+  load: listSessions,
+  invalidatedBy: 'account',
+});
+
+export async function signOutDevice(sessionId: string): Promise<void> {
+  await deleteSession(sessionId);
+  useSignedInDevicesStore
+    .getState()
+    .update(sessions => sessions.filter(({ id }) => id !== sessionId));
+}
