@@ -7,6 +7,8 @@ export interface LiveConnectionOptions {
   onEvents(events: LiveEvent[]): void;
   /** Called on every connect. Events emitted while disconnected are not replayed. */
   onConnect(): void;
+  /** Not called for `close`. */
+  onDisconnect(): void;
 }
 
 export interface LiveConnection {
@@ -23,6 +25,7 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
     forceNew: true,
   });
   socket.on('connect', options.onConnect);
+  socket.on('disconnect', options.onDisconnect);
   socket.on(LIVE_EVENTS_NAME, (payloads: unknown[]) => {
     // A newer server may emit event types that this version does not know.
     options.onEvents(payloads.flatMap(payload => liveEventSchema.safeParse(payload).data ?? []));
@@ -33,7 +36,7 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
       if (!socket.active) socket.connect();
     },
     close() {
-      socket.disconnect();
+      socket.off().disconnect();
     },
   };
 }

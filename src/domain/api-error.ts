@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@hearthbeam/contract';
 
-/** `cancelled` means that the session ended, or the caller aborted, before the response arrived. */
+/** `cancelled` means that the session ended before the response arrived. */
 type ClientErrorCode = 'offline' | 'timeout' | 'unreachable' | 'invalid_response' | 'cancelled';
 
 /** Every API call rejects with this error. `message` is written for users. */
@@ -22,4 +22,9 @@ export function hasErrorCode(error: unknown, ...codes: ApiError['code'][]): bool
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+}
+
+/** Such an error is not shown, because the app has already returned to Sign in. */
+export function isSessionEndError(error: unknown): boolean {
+  return hasErrorCode(error, 'cancelled', 'unauthorized');
 }

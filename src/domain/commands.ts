@@ -14,7 +14,7 @@ export function isSettled(command: Command): boolean {
 }
 
 /** "2 succeeded" or "2 succeeded, 1 failed". */
-export function summarizeResults(results: readonly CommandOutcome[]): string {
+export function summarizeResults(results: readonly Pick<Command, 'error'>[]): string {
   const failureCount = results.filter(result => result.error !== null).length;
   const successCount = results.length - failureCount;
   return [

@@ -30,15 +30,6 @@ export function describeState(
     .join(' · ');
 }
 
-/** Null unless a pending command changes the appliance's power to that of `expected`. */
-export function describePowerTransition(
-  appliance: Appliance,
-  expected: ApplianceSettings,
-): string | null {
-  if (expected.power === appliance.state.power) return null;
-  return expected.power ? 'Turning on…' : 'Turning off…';
-}
-
 /** "Raised from 24 °C." for an air conditioner that is taking part in a mission. */
 export function describeMissionAdjustment(appliance: Appliance, unit: TemperatureUnit): string {
   const { setTempC } = appliance.state;

@@ -1,4 +1,4 @@
-import type { AcMode, ApplianceType, KeyRole } from '@hearthbeam/contract';
+import type { AcMode, Appliance, ApplianceType, KeyRole } from '@hearthbeam/contract';
 
 export const APPLIANCE_TYPE_LABELS: Record<ApplianceType, string> = {
   ac: 'Air conditioner',
@@ -28,7 +28,7 @@ export const KEY_LABELS: Record<KeyRole, string> = {
   channelDown: 'Channel down',
   input: 'Input',
   playPause: 'Play/pause',
-  speed: 'Speed',
+  speed: 'Next speed',
   speedUp: 'Faster',
   speedDown: 'Slower',
   brightnessUp: 'Brighter',
@@ -51,4 +51,9 @@ export function getFanSpeedLabel(fanSpeed: number, fanSpeeds: readonly number[] 
   const index = manualSpeeds.indexOf(fanSpeed);
   if (index === -1) return String(fanSpeed);
   return SPEED_NAMES_BY_COUNT[manualSpeeds.length]?.[index] ?? String(index + 1);
+}
+
+/** `appliance` is undefined once it is deleted or revoked. */
+export function getApplianceLabel(appliance: Appliance | undefined): string {
+  return appliance?.name ?? 'Unavailable appliance';
 }

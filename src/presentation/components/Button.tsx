@@ -49,6 +49,11 @@ export function Button({
     filled: destructive ? colors.error : colors.primaryFill,
     tonal: destructive ? colors.errorTint : colors.infoTint,
   };
+  // Paper's ripple takes the label's colour, which would lower the label's contrast.
+  const rippleColors: Partial<Record<ButtonVariant, string>> = {
+    filled: colors.fillHighlight,
+    tonal: colors.tintShade,
+  };
   const iconElement = loading ? (
     <Spinner color={labelColor} />
   ) : (
@@ -59,6 +64,7 @@ export function Button({
       mode={PAPER_MODES[variant]}
       icon={iconElement && (() => iconElement)}
       buttonColor={backgroundColors[variant]}
+      rippleColor={rippleColors[variant]}
       textColor={colors[labelColor]}
       disabled={disabled}
       onPress={() => !loading && onPress()}

@@ -105,6 +105,8 @@ export function Screen({
       <View style={styles.body}>
         {scrollable ? (
           <ScrollView
+            // A hardware keyboard can then scroll it even when every control is disabled.
+            focusable
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -17,7 +17,11 @@ export function Section({ title, note, action, children }: SectionProps): ReactE
   return (
     <View style={styles.section}>
       <View style={[styles.header, action && styles.headerWithAction]}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          style={[styles.title, action && styles.titleWithAction]}
+        >
           {title}
         </Text>
         {note ? (
@@ -47,8 +51,9 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // The action's touch target extends into the surrounding space, so headings stay evenly spaced.
-  headerWithAction: { marginTop: -12, marginBottom: -SPACING.sm, marginRight: -SPACING.sm },
+  headerWithAction: { marginVertical: -11, marginRight: -SPACING.sm },
   title: { flex: 1 },
+  titleWithAction: { paddingVertical: 11 },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

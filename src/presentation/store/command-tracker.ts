@@ -5,7 +5,7 @@ import {
   type Command,
   type CommandTarget,
 } from '@hearthbeam/contract';
-import { hasErrorCode } from '../../domain/api-error';
+import { hasErrorCode, isSessionEndError } from '../../domain/api-error';
 import { isSettled, type CommandOutcome } from '../../domain/commands';
 import { createCommands, getCommand } from '../../infrastructure/services/commands.service';
 import { liveEvents, signOutEvents } from './app-events';
@@ -13,7 +13,7 @@ import { liveEvents, signOutEvents } from './app-events';
 interface Submission {
   target: CommandTarget;
   hubId: string;
-  onOutcome(outcome: CommandOutcome): void;
+  resolve(outcome: CommandOutcome): void;
 }
 
 let unpostedSubmissions: Submission[] = [];
@@ -25,14 +25,15 @@ const unsettledSubmissions = new Map<string, Submission>();
 const polledHubIds = new Set<string>();
 
 /**
- * Posts a command and reports its outcome, from the socket or by polling. Submissions made in one
- * synchronous run share a request.
+ * Posts a command and resolves to its outcome, from the socket or by polling. Commands submitted in
+ * one synchronous run share a request. If the session ends first, the promise never settles.
  */
-export function submitCommand(submission: Submission): void {
-  unpostedSubmissions.push(submission);
-  if (isPosting) return;
-  isPosting = true;
-  void Promise.resolve().then(postSubmissions);
+export function submitCommand(target: CommandTarget, hubId: string): Promise<CommandOutcome> {
+  if (!isPosting) {
+    isPosting = true;
+    void Promise.resolve().then(postSubmissions);
+  }
+  return new Promise(resolve => unpostedSubmissions.push({ target, hubId, resolve }));
 }
 
 /** One request at a time, so that the network cannot reorder taps. Waiting taps share the next one. */
@@ -42,7 +43,9 @@ async function postSubmissions(): Promise<void> {
     try {
       trackCommands(batch, await createCommands(batch.map(({ target }) => target)));
     } catch (error) {
-      batch.forEach(submission => submission.onOutcome(createFailure(error, { wasPosted: false })));
+      if (isSessionEndError(error)) continue;
+      const message = hasErrorCode(error, 'offline') ? 'Not sent' : describeRequestError(error);
+      batch.forEach(({ resolve }) => resolve({ error: message, note: null }));
     }
   }
   isPosting = false;
@@ -83,7 +86,7 @@ async function pollCommand(commandId: string): Promise<boolean> {
   try {
     publishSettled([await getCommand(commandId)]);
   } catch (error) {
-    reportOutcome(commandId, createFailure(error, { wasPosted: true }));
+    reportOutcome(commandId, { error: describeRequestError(error), note: null });
   }
   return !unsettledSubmissions.has(commandId);
 }
@@ -94,19 +97,15 @@ function publishSettled(commands: Command[]): void {
   if (settled.length > 0) liveEvents.emit(settled.map(command => ({ type: 'command', command })));
 }
 
-function createFailure(error: unknown, { wasPosted }: { wasPosted: boolean }): CommandOutcome {
-  if (hasErrorCode(error, 'not_found', 'forbidden'))
-    return { error: COMMAND_ERRORS.noAccess, note: null };
-  if (hasErrorCode(error, 'rate_limited')) return { error: 'Too many commands', note: null };
-  // After any other error the command may have run. The next load of the homes shows whether it did.
-  return {
-    error: hasErrorCode(error, 'offline') && !wasPosted ? 'Not sent' : 'Not confirmed',
-    note: null,
-  };
+function describeRequestError(error: unknown): string {
+  if (hasErrorCode(error, 'not_found', 'forbidden')) return COMMAND_ERRORS.noAccess;
+  if (hasErrorCode(error, 'rate_limited')) return 'Too many commands';
+  // The command may have run. The next load of the homes shows whether it did.
+  return 'Not confirmed';
 }
 
 function reportOutcome(commandId: string, outcome: CommandOutcome): void {
-  unsettledSubmissions.get(commandId)?.onOutcome(outcome);
+  unsettledSubmissions.get(commandId)?.resolve(outcome);
   unsettledSubmissions.delete(commandId);
 }
 

@@ -10,7 +10,7 @@ import { backgroundEvents, signOutEvents } from './app-events';
 import { submitCommand } from './command-tracker';
 import { useIsOffline } from './connection.store';
 import { createUserStore } from './create-user-store';
-import { announceMessage } from './feedback.store';
+import { announceMessage, showSnackbar } from './feedback.store';
 import { getAppliance } from './homes.store';
 import { usePreferencesStore } from './preferences.store';
 
@@ -21,6 +21,8 @@ interface Activity {
   pendingCount: number;
   /** The settings once every pending command is acknowledged. */
   expectedSettings?: ApplianceSettings;
+  /** Whether the latest pending command only corrects the believed state. */
+  isCorrection?: boolean;
   /** Shown until the next command, or until the appliance's state changes. */
   failure?: { message: string; stateVersion: number };
 }
@@ -29,6 +31,8 @@ interface ControlState {
   /** The expected settings while commands are pending, and otherwise the acknowledged ones. */
   settings: ApplianceSettings;
   isPending: boolean;
+  /** "Turning on…" or "Turning off…" until the hub acknowledges a change of power. */
+  transitionText: string | null;
   /** True while the phone or the appliance's hub is offline. */
   isDisabled: boolean;
   error: string | null;
@@ -50,9 +54,13 @@ const temperatureDrafts = new Map<
 
 export function useControlState({ id, state, hubStatus }: Appliance): ControlState {
   const isOffline = useIsOffline();
-  const { expectedSettings, failure } = useActivityStore(activities => activities[id]) ?? {};
+  const { expectedSettings, isCorrection, failure } =
+    useActivityStore(activities => activities[id]) ?? {};
+  const settings = expectedSettings ?? state;
+  const isSwitching = settings.power !== state.power && !isCorrection;
   return {
-    settings: expectedSettings ?? state,
+    settings,
+    transitionText: isSwitching ? `Turning ${settings.power ? 'on' : 'off'}…` : null,
     isPending: expectedSettings !== undefined,
     isDisabled: isOffline || hubStatus !== 'online',
     error: failure?.stateVersion === state.version ? failure.message : null,
@@ -70,59 +78,37 @@ function showAsPending(appliances: readonly Appliance[], action: UserAction, add
       {
         pendingCount: pendingCount + addedCount,
         expectedSettings: plan?.settings ?? expectedSettings,
+        isCorrection: action.action === 'mark',
       },
     ];
   });
   useActivityStore.setState(Object.fromEntries(updates));
 }
 
-/** Returns false if sign-out has cleared the appliance's activity. */
-function recordOutcome(appliance: Appliance, { error }: CommandOutcome): boolean {
-  const activity = useActivityStore.getState()[appliance.id];
-  if (!activity) return false;
-  const pendingCount = activity.pendingCount - 1;
+function recordOutcome(appliance: Appliance, { error }: CommandOutcome): void {
+  const { pendingCount = 1, ...activity } = useActivityStore.getState()[appliance.id] ?? {};
   const stateVersion = (getAppliance(appliance.id) ?? appliance).state.version;
+  const failure = error === null ? undefined : { message: error, stateVersion };
   useActivityStore.setState({
-    [appliance.id]: {
-      pendingCount,
-      expectedSettings: pendingCount > 0 ? activity.expectedSettings : undefined,
-      failure: error === null ? undefined : { message: error, stateVersion },
-    },
+    [appliance.id]:
+      pendingCount > 1
+        ? { ...activity, pendingCount: pendingCount - 1, failure }
+        : { pendingCount: 0, failure },
   });
-  return true;
 }
 
-/** After sign-out the promise stays pending, so that no result is shown outside its session. */
-function submitAction(
-  appliances: readonly Appliance[],
-  action: UserAction,
-): Promise<CommandResult[]> {
-  return Promise.all(
-    appliances.map(
-      appliance =>
-        new Promise<CommandResult>(resolve =>
-          submitCommand({
-            target: { ...action, applianceId: appliance.id },
-            hubId: appliance.hubId,
-            onOutcome(outcome) {
-              if (recordOutcome(appliance, outcome)) resolve({ ...outcome, appliance });
-            },
-          }),
-        ),
-    ),
-  );
+async function submitAction(appliance: Appliance, action: UserAction): Promise<CommandResult> {
+  const outcome = await submitCommand({ ...action, applianceId: appliance.id }, appliance.hubId);
+  recordOutcome(appliance, outcome);
+  return { ...outcome, appliance };
 }
 
-async function announceResult(
-  action: UserAction,
-  results: Promise<CommandResult[]>,
-): Promise<void> {
+/** A failure can take ten seconds, so it is shown on whichever screen the user has reached by then. */
+async function submitAndReport(appliance: Appliance, action: UserAction): Promise<void> {
+  const { error, note } = await submitAction(appliance, action);
   const { temperatureUnit } = usePreferencesStore.getState();
-  for (const { appliance, error, note } of await results) {
-    announceMessage(
-      `${describeAction(action, appliance, temperatureUnit)}: ${error ?? note ?? 'done'}`,
-    );
-  }
+  if (error) showSnackbar(`${appliance.name}: ${error}`);
+  else announceMessage(`${describeAction(action, appliance, temperatureUnit)}: ${note ?? 'done'}`);
 }
 
 function flushTemperatureDraft(applianceId: string): void {
@@ -130,7 +116,7 @@ function flushTemperatureDraft(applianceId: string): void {
   if (!draft) return;
   clearTimeout(draft.timer);
   temperatureDrafts.delete(applianceId);
-  void announceResult(draft.action, submitAction([draft.appliance], draft.action));
+  void submitAndReport(draft.appliance, draft.action);
 }
 
 /** Shows `action` on each appliance at once and sends it. Resolves when all have an outcome. */
@@ -140,11 +126,13 @@ export function sendToAppliances(
 ): Promise<CommandResult[]> {
   appliances.forEach(({ id }) => flushTemperatureDraft(id));
   showAsPending(appliances, action);
-  return submitAction(appliances, action);
+  return Promise.all(appliances.map(appliance => submitAction(appliance, action)));
 }
 
 export function sendAction(appliance: Appliance, action: UserAction): void {
-  void announceResult(action, sendToAppliances([appliance], action));
+  flushTemperatureDraft(appliance.id);
+  showAsPending([appliance], action);
+  void submitAndReport(appliance, action);
 }
 
 /** Shows `setTempC` at once, and sends only the last value of a quick series. */

@@ -45,6 +45,7 @@ interface Loader {
 export function createResourceStore<Data>(options: ResourceOptions<Data>): ResourceStore<Data> {
   const { cacheKey, schema, load, invalidatedBy, reconcile } = options;
   let currentLoader: Loader | null = null;
+  let updateCount = 0;
 
   const store = createUserStore<ResourceState<Data>>((set, get) => ({
     data: null,
@@ -65,7 +66,6 @@ export function createResourceStore<Data>(options: ResourceOptions<Data>): Resou
       set({ data: updater(data) });
     },
   }));
-  let updateCount = 0;
 
   async function restoreFromCache(loader: Loader): Promise<void> {
     const data = await offlineCache.readValue(cacheKey, schema);

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { getErrorMessage, hasErrorCode } from '../../domain/api-error';
+import { getErrorMessage, isSessionEndError } from '../../domain/api-error';
 import { signOutEvents } from './app-events';
 
 interface SnackbarOptions {
@@ -56,9 +56,8 @@ export function hideSnackbar(): void {
   useFeedbackStore.setState({ snackbar: null });
 }
 
-/** Errors caused by the end of the session are skipped, because Sign in explains them. */
 export function showError(error: unknown): void {
-  if (!hasErrorCode(error, 'cancelled', 'unauthorized')) showSnackbar(getErrorMessage(error));
+  if (!isSessionEndError(error)) showSnackbar(getErrorMessage(error));
 }
 
 export function answerConfirmation(isConfirmed: boolean): void {

@@ -1,5 +1,5 @@
 import type { Command } from '@hearthbeam/contract';
-import { getErrorMessage, hasErrorCode } from '../../domain/api-error';
+import { getErrorMessage, isSessionEndError } from '../../domain/api-error';
 import { mergeHistory } from '../../domain/commands';
 import { listApplianceHistory } from '../../infrastructure/services/commands.service';
 import { liveEvents } from './app-events';
@@ -35,8 +35,7 @@ export async function loadHistory(applianceId: string): Promise<void> {
       isLoaded: true,
     });
   } catch (error) {
-    if (!hasErrorCode(error, 'cancelled', 'unauthorized'))
-      updateHistory(applianceId, { error: getErrorMessage(error) });
+    if (!isSessionEndError(error)) updateHistory(applianceId, { error: getErrorMessage(error) });
   }
 }
 

@@ -9,6 +9,11 @@ const PROBE_INTERVAL_MS = 2 * SECOND_MS;
 /** How often resources reload while the live connection is down. */
 const RESYNC_INTERVAL_MS = 15 * SECOND_MS;
 
+/** The API client learns from any request whether the server is reachable and the session valid. */
+function probeServer(): void {
+  if (AppState.currentState !== 'background') void useAccountStore.getState().refresh();
+}
+
 /** Keeps the stores current for one session. Returns the function that stops it. */
 export function startSync(baseUrl: string, token: string): () => void {
   const connection = openLiveConnection({
@@ -16,6 +21,7 @@ export function startSync(baseUrl: string, token: string): () => void {
     token,
     onEvents: liveEvents.emit,
     onConnect: resyncEvents.emit,
+    onDisconnect: probeServer,
   });
   const unsubscribeFromConnection = useConnectionStore.subscribe((state, previous) => {
     const hasNetworkReturned = state.isDeviceOnline && !previous.isDeviceOnline;
@@ -27,8 +33,7 @@ export function startSync(baseUrl: string, token: string): () => void {
     else backgroundEvents.emit();
   });
   const probeTimer = setInterval(() => {
-    if (AppState.currentState === 'background') return;
-    if (!useConnectionStore.getState().isServerReachable) void useAccountStore.getState().refresh();
+    if (!useConnectionStore.getState().isServerReachable) probeServer();
   }, PROBE_INTERVAL_MS);
   const resyncTimer = setInterval(() => {
     if (AppState.currentState === 'background' || connection.isConnected()) return;

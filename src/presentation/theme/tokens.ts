@@ -5,6 +5,8 @@ export const RADIUS = { sm: 6, md: 12, lg: 16, sheet: 22, pill: 999 } as const;
 export const ICON_SIZE = { sm: 18, md: 24, lg: 32, xl: 48 } as const;
 export const TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 60;
+/** Below this width, layouts use their compact form. */
+export const NARROW_SCREEN_WIDTH = 360;
 export const DISABLED_OPACITY = 0.45;
 
 export const SHADOW = {

@@ -22,6 +22,8 @@ interface TargetSheetProps {
   onClose: () => void;
   /** Further fields, such as a scene action's delay. */
   children?: ReactNode;
+  /** False while a field in `children` is invalid. */
+  canSubmit?: boolean;
 }
 
 /** Picks an appliance and an action for it. The sheet is open for as long as it is mounted. */
@@ -31,6 +33,7 @@ export function TargetSheet({
   onSubmit,
   onClose,
   children,
+  canSubmit = true,
 }: TargetSheetProps): ReactElement {
   const appliances = useAppliances();
   const [applianceId, setApplianceId] = useState(initialTarget?.applianceId);
@@ -75,7 +78,13 @@ export function TargetSheet({
       visible
       title={title}
       onClose={onClose}
-      footer={<Button label="Done" disabled={!isCompleteAction(value)} onPress={submitTarget} />}
+      footer={
+        <Button
+          label="Done"
+          disabled={!canSubmit || !isCompleteAction(value)}
+          onPress={submitTarget}
+        />
+      }
     >
       <SelectField
         label="Appliance"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KEY_LABELS } from '../../../domain/labels';
 import { getSharedActions } from '../../../domain/shared-actions';
 import { KEY_ICONS } from '../../components/appliance-icons';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -11,7 +12,7 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { TileGrid } from '../../components/TileGrid';
 import { sendAction, type ControlProps } from '../../store/commands.store';
-import { RADIUS, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 
 const VOLUME_ROCKER = {
   label: 'Volume',
@@ -40,6 +41,7 @@ export function KeyPad({ appliance, control }: ControlProps): ReactElement | nul
   const rockers = [VOLUME_ROCKER, CHANNEL_ROCKER].filter(
     ({ up, down }) => keys.includes(up) && keys.includes(down),
   );
+  // "Down" keys come first, so that they sit left of their "up" keys.
   const tileKeys = keys
     .filter(key => !rockers.some(({ up, down }) => key === up || key === down))
     .sort((a, b) => Number(b.endsWith('Down')) - Number(a.endsWith('Down')));
@@ -57,7 +59,9 @@ export function KeyPad({ appliance, control }: ControlProps): ReactElement | nul
       onPress: () => sendAction(appliance, { action: 'press', params: { key } }),
     };
   }
-  const renderTile = (key: KeyRole): ReactElement => <Tile key={key} {...getKeyProps(key)} />;
+  const renderTile = (key: KeyRole): ReactElement => (
+    <Tile key={key} tone="info" {...getKeyProps(key)} />
+  );
   const renderRocker = ({ label, up, upIcon, down, downIcon }: Rocker): ReactElement => (
     <Card style={styles.rocker}>
       <IconButton variant="tonal" size={64} {...getKeyProps(up, upIcon)} />
@@ -77,7 +81,9 @@ export function KeyPad({ appliance, control }: ControlProps): ReactElement | nul
           {rockers[1] && renderRocker(rockers[1])}
         </View>
       )}
-      {gridKeys.length > 0 && (
+      {gridKeys.length === 1 &&
+        gridKeys.map(key => <Button key={key} variant="tonal" {...getKeyProps(key)} />)}
+      {gridKeys.length > 1 && (
         <TileGrid columns={Math.min(gridKeys.length, 3)}>{gridKeys.map(renderTile)}</TileGrid>
       )}
     </View>
@@ -93,7 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: 0,
-    borderRadius: RADIUS.md,
   },
   sideColumn: { flex: 1, gap: SPACING.sm },
 });

@@ -1,11 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describePowerTransition } from '../../../domain/describe';
 import { APPLIANCE_ICONS } from '../../components/appliance-icons';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
-import { InlineNotice } from '../../components/InlineNotice';
 import { PowerButton } from '../../components/PowerButton';
+import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { sendAction, type ControlProps } from '../../store/commands.store';
@@ -18,7 +17,7 @@ export function PowerCard({
   children,
 }: PropsWithChildren<ControlProps>): ReactElement {
   const { power } = control.settings;
-  const stateText = describePowerTransition(appliance, control.settings) ?? (power ? 'On' : 'Off');
+  const stateText = control.transitionText ?? (power ? 'On' : 'Off');
   return (
     <Card raised style={styles.card}>
       <View style={styles.row}>
@@ -28,9 +27,12 @@ export function PowerCard({
           size={56}
         />
         <View style={styles.texts}>
-          <Text testID="power-state" variant="headline">
-            {stateText}
-          </Text>
+          <View style={styles.stateLine}>
+            <Text testID="power-state" variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+              {stateText}
+            </Text>
+            {control.error ? <StatusChip tone="error" label={control.error} /> : null}
+          </View>
           <Touchable
             accessibilityHint="Corrects the state shown here. Nothing is sent to the appliance."
             disabled={control.isDisabled}
@@ -45,7 +47,6 @@ export function PowerCard({
         <PowerButton appliance={appliance} control={control} size={64} />
       </View>
       {children}
-      {control.error ? <InlineNotice tone="error" message={control.error} /> : null}
     </Card>
   );
 }
@@ -54,6 +55,13 @@ const styles = StyleSheet.create({
   card: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1, alignItems: 'flex-start' },
+  stateLine: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   // The touch target overlaps the space around the link, so that the two lines of text stay together.
   mark: {
     justifyContent: 'center',

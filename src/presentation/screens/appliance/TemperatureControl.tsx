@@ -1,6 +1,6 @@
 import { clampTemperature, getTemperatureRange, type AcCapabilities } from '@hearthbeam/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,7 +16,7 @@ import { Text } from '../../components/Text';
 import { sendTemperature, type ControlProps } from '../../store/commands.store';
 import { announceMessage, showSnackbar } from '../../store/feedback.store';
 import { useTemperatureUnit } from '../../store/preferences.store';
-import { ICON_SIZE } from '../../theme';
+import { ICON_SIZE, NARROW_SCREEN_WIDTH } from '../../theme';
 import { Gauge } from './Gauge';
 
 const BUTTON_SIZE = 56;
@@ -27,6 +27,7 @@ export function TemperatureControl({
   ac,
 }: ControlProps & { ac: AcCapabilities }): ReactElement | null {
   const unit = useTemperatureUnit();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const { power, mode, setTempC } = control.settings;
@@ -78,7 +79,7 @@ export function TemperatureControl({
               variant="display"
               color={power ? 'text' : 'tertiary'}
               allowFontScaling={false}
-              style={styles.number}
+              style={[styles.number, isNarrow && styles.narrowNumber]}
             >
               {convertTemperature(setTempC, unit)}
             </Text>
@@ -112,5 +113,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', gap: 10 },
   reading: { flexDirection: 'row', paddingLeft: 12 },
   number: { fontSize: 56, lineHeight: 62, fontVariant: ['tabular-nums'] },
-  unit: { marginTop: 10 },
+  narrowNumber: { fontSize: 44, lineHeight: 50 },
+  unit: { marginTop: 8 },
 });

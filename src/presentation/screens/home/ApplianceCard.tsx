@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
-import { describePowerTransition, describeState } from '../../../domain/describe';
+import { describeState } from '../../../domain/describe';
 import { APPLIANCE_ICONS } from '../../components/appliance-icons';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -40,9 +40,7 @@ function CardContent({ appliance }: { appliance: Appliance }): ReactElement {
   const isSelecting = useIsSelecting();
   const isSelected = useAreSelected([id]);
   const isHubOnline = hubStatus === 'online';
-  const stateText =
-    describePowerTransition(appliance, control.settings) ??
-    describeState(appliance, control.settings, unit);
+  const stateText = control.transitionText ?? describeState(appliance, control.settings, unit);
   const problem = isHubOnline ? control.error : COMMAND_ERRORS.hubOffline;
 
   function activateCard(): void {

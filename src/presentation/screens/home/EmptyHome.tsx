@@ -12,7 +12,7 @@ export function EmptyHome({ hasHub, onAddDevice }: EmptyHomeProps): ReactElement
   const isOffline = useIsOffline();
   const message = hasHub
     ? 'Your hub is set up. Now add the air conditioner, TV, fan or light that it should control.'
-    : 'Add a hub, then the appliances it should control. If someone invited you, their invitation is under the bell.';
+    : 'Add a hub, then the appliances it controls.\nInvited by family? Tap the bell to accept.';
   return (
     <EmptyState
       icon="settings-remote"

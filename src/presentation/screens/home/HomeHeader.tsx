@@ -12,11 +12,8 @@ import { useAccountStore } from '../../store/account.store';
 import { useIsOffline } from '../../store/connection.store';
 import { useAppliances, useHomesStore } from '../../store/homes.store';
 import { endSelection, setSelected, useSelectedAppliances } from '../../store/selection.store';
-import { SPACING } from '../../theme';
+import { NARROW_SCREEN_WIDTH, SPACING } from '../../theme';
 import { InboxBell } from '../inbox/InboxBell';
-
-/** Below this width, at the default text size, the Add device button has no room for its label. */
-const MIN_WIDTH_FOR_LABEL = 360;
 
 export function GreetingHeader({ onAddDevice }: { onAddDevice?: () => void }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
@@ -47,7 +44,7 @@ export function GreetingHeader({ onAddDevice }: { onAddDevice?: () => void }): R
           </Text>
         </View>
         {onAddDevice &&
-          (width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+          (width / fontScale < NARROW_SCREEN_WIDTH ? (
             <IconButton {...addButtonProps} onPress={onAddDevice} />
           ) : (
             <Button {...addButtonProps} compact onPress={onAddDevice} />

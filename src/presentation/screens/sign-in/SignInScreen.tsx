@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Text } from '../../components/Text';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useConnectionStore } from '../../store/connection.store';
 import { useSessionStore } from '../../store/session.store';
 import { createThemedStyles, SPACING } from '../../theme';
@@ -16,6 +17,8 @@ const CARD_OVERLAP = 48;
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The band shrinks, so that the field and its button fit above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isOffline = useConnectionStore(state => !state.isDeviceOnline);
   const hasSessionExpired = useSessionStore(state => state.status === 'expired');
   const [email, setEmail] = useState('');
@@ -31,13 +34,15 @@ export function SignInScreen(): ReactElement {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.band}>
-          <Logo />
+          {!isKeyboardVisible && <Logo />}
           <Text role="heading" variant="display" color="onBrand" style={styles.name}>
             Hearthbeam
           </Text>
-          <Text color="onBrand" centered>
-            Every remote in the house, from anywhere
-          </Text>
+          {!isKeyboardVisible && (
+            <Text color="onBrand" centered>
+              Every remote in the house, from anywhere
+            </Text>
+          )}
         </View>
         <View style={styles.cardArea}>
           <Card raised style={styles.card}>
