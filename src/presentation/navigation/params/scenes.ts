@@ -1,3 +1,6 @@
 export type ScenesStackParamList = {
   Scenes: undefined;
+  SceneRun: { sceneId: string };
+  /** Without params, the editor creates a scene. */
+  SceneEditor: { sceneId: string } | undefined;
 };

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatMinutes } from '../../../domain/automation/format-timing';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { TileGrid } from '../../components/TileGrid';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+
+const PRESET_MINUTES = [15, 30, 45, 60, 120, 180, 240, 480];
+
+/** A preset takes one tap. The steppers reach any other multiple of five minutes within a day. */
+export function DurationPicker({
+  onSelect,
+}: {
+  onSelect: (minutes: number) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const [hours, setHours] = useState(1);
+  const [minutes, setMinutes] = useState(30);
+  const totalMinutes = hours * 60 + minutes;
+  return (
+    <>
+      <TileGrid>
+        {PRESET_MINUTES.map(preset => (
+          <Touchable key={preset} onPress={() => onSelect(preset)} style={styles.preset}>
+            <Text variant="strong" color="primary">
+              {formatMinutes(preset)}
+            </Text>
+          </Touchable>
+        ))}
+      </TileGrid>
+      <Field label="Or choose your own">
+        <View style={styles.steppers}>
+          <Stepper
+            label="hours"
+            value={hours}
+            min={0}
+            max={23}
+            formatValue={value => `${value} h`}
+            onChange={setHours}
+          />
+          <Stepper
+            label="minutes"
+            value={minutes}
+            min={0}
+            max={55}
+            step={5}
+            formatValue={value => `${value} min`}
+            onChange={setMinutes}
+          />
+        </View>
+      </Field>
+      <Button
+        label="Start timer"
+        variant="outlined"
+        disabled={totalMinutes === 0}
+        onPress={() => onSelect(totalMinutes)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  preset: {
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.infoTint,
+  },
+  steppers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: SPACING.sm,
+  },
+}));
