@@ -28,17 +28,20 @@ interface DueStep {
  */
 async function listDueSteps(engine: Engine, { db }: Transaction): Promise<DueStep[]> {
   const { rows } = await sql<DueStep>`
-    select step.id, run_id, appliance_id, user_action, due_at, owner_id, scene_id, origin, name
-    from run_steps step join runs on runs.id = step.run_id
-    where due_at <= ${engine.clock.now()}
-      and ${isHubStatusKnown(engine, 'step.applianceId')}
-      and not exists (
-        select from run_steps earlier
-        where earlier.appliance_id = step.appliance_id and earlier.status = 'waiting'
-          and (earlier.planned_at, earlier.id) < (step.planned_at, step.id)
-      )
-    order by planned_at nulls first, step.id
-    limit ${BATCH_SIZE}
+    select step.*, owner_id, scene_id, origin, name
+    from (
+      select id, run_id, appliance_id, user_action, due_at from run_steps step
+      where due_at <= ${engine.clock.now()}
+        and ${isHubStatusKnown(engine, 'step.applianceId')}
+        and 0 = (
+          select count(*) from run_steps earlier
+          where earlier.appliance_id = step.appliance_id and earlier.status = 'waiting'
+            and (earlier.planned_at, earlier.id) < (step.planned_at, step.id)
+        )
+      order by planned_at nulls first, id
+      limit ${BATCH_SIZE}
+    ) step
+    cross join lateral (select * from runs where id = step.run_id limit 1) run
   `.execute(db);
   return rows;
 }

@@ -11,13 +11,16 @@ function convertToSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-/** Updates many rows, matched by `keyColumn`, in one statement. All `rows` have the same columns. */
+/**
+ * Updates many rows, matched by `keyColumn`, in one statement. All `rows` have the same columns.
+ * `condition` refers to the stored row as `target`.
+ */
 export async function updateRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
   keyColumn: keyof Tables[Table] & string,
   rows: readonly Partial<Selectable<Tables[Table]>>[],
-  condition: Expression<SqlBool> = sql`true`,
+  condition?: Expression<SqlBool>,
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
@@ -28,10 +31,13 @@ export async function updateRows<Table extends keyof Tables>(
   const assignments = columns
     .filter(({ name }) => name !== keyColumn)
     .map(({ name }) => sql`${sql.id(name)} = source.${sql.id(name)}`);
+  // The list of keys is redundant, but stops the planner from starting with `condition` alone.
+  const keys = rows.map((row: Record<string, unknown>) => row[keyColumn]);
   await sql`
     update ${sql.table(table)} target set ${sql.join(assignments)}
     from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}) source
-    where target.${sql.id(keyColumn)} = source.${sql.id(keyColumn)} and ${condition}
+    where target.${sql.id(keyColumn)} = source.${sql.id(keyColumn)}
+      ${condition ? sql`and target.${sql.id(keyColumn)} = any(${keys}) and ${condition}` : sql``}
   `.execute(db);
 }
 

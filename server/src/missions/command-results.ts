@@ -92,20 +92,28 @@ export async function recordOverrides(
   // The lower bound on `created_at` only narrows the scan, so it allows for skew between replicas.
   const { rows } = await sql<{ userId: string }>`
     with overridden as (
-      update mission_units unit set status = 'overridden'
-      from missions join commands on ended_mission
-        and created_at >= start_at - interval '1 minute' and created_at <= end_at
-      where phase = 'active' and unit.mission_id = missions.id
-        and unit.appliance_id = commands.appliance_id
-        and unit.status in ('adjusted', 'unconfirmed')
-        and unit.command_sequence_number < commands.sequence_number
-      returning unit.appliance_id, unit.user_id, unit.mission_id
+      select unit.* from missions
+      join commands on ended_mission
+        and created_at between start_at - interval '1 minute' and end_at
+      cross join lateral (
+        select appliance_id, user_id, mission_id from mission_units
+        where appliance_id = commands.appliance_id and mission_id = missions.id
+          and status in ('adjusted', 'unconfirmed')
+          and command_sequence_number < commands.sequence_number
+        limit 1
+      ) unit
+      where phase = 'active'
+    ), units as (
+      update mission_units set status = 'overridden'
+      where appliance_id = any(array(select appliance_id from overridden))
+        and (appliance_id, mission_id) in (select appliance_id, mission_id from overridden)
     ), participations as (
       update mission_participations set outcome = 'overridden'
-      where (user_id, mission_id) in (select user_id, mission_id from overridden)
+      where user_id = any(array(select user_id from overridden))
+        and (user_id, mission_id) in (select user_id, mission_id from overridden)
     ), adjustments as (
       update mission_adjustments set due_at = ${clock.now()}
-      where appliance_id in (select appliance_id from overridden)
+      where appliance_id = any(array(select appliance_id from overridden))
     )
     select user_id from overridden
   `.execute(transaction.db);

@@ -19,13 +19,16 @@ export function getNextRun(
   { timeLocal, days, timeZone }: Pick<Schedule, 'timeLocal' | 'days' | 'timeZone'>,
   after: Date,
 ): Date {
+  const hourAndMinute = timeLocal.split(':').map(Number);
+  const localTime = moment.tz(after, timeZone);
   // A gap can move the previous day's occurrence past midnight, so the search starts one day back.
-  const calendarDay = moment
-    .utc(moment.tz(after, timeZone).format('YYYY-MM-DD'))
-    .subtract(1, 'day');
-  for (; ; calendarDay.add(1, 'day')) {
-    if (days.length > 0 && !days.includes(calendarDay.day())) continue;
-    const occurrence = moment.tz(`${calendarDay.format('YYYY-MM-DD')}T${timeLocal}`, timeZone);
-    if (occurrence.isAfter(after)) return occurrence.toDate();
+  for (let dayOffset = -1; ; dayOffset++) {
+    const day = new Date(
+      Date.UTC(localTime.year(), localTime.month(), localTime.date() + dayOffset),
+    );
+    if (days.length > 0 && !days.includes(day.getUTCDay())) continue;
+    const dateParts = [day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate()];
+    const occurrence = moment.tz([...dateParts, ...hourAndMinute], timeZone).toDate();
+    if (occurrence > after) return occurrence;
   }
 }
