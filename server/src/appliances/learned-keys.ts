@@ -1,18 +1,10 @@
 import { LIMITS, routes, type LearnedKey } from '@hearthbeam/contract';
-import { formatIrCode, IrCodeError, parseIrCode } from '@hearthbeam/infrared';
+import { formatIrCode } from '@hearthbeam/infrared';
 import { nanoid } from 'nanoid';
+import { parseIrCodeInput } from '../codes/ir-code';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { editAppliance } from './edit-appliance';
-
-function normalizeIrCode(text: string): string {
-  try {
-    return formatIrCode(parseIrCode(text));
-  } catch (error) {
-    if (error instanceof IrCodeError) throw new ApiError('invalid_input', error.message, 'irCode');
-    throw error;
-  }
-}
 
 /** Replaces the key that has the id of `savedKey`, and takes its role from any other key. */
 function replaceKey(keys: readonly LearnedKey[], savedKey: LearnedKey): LearnedKey[] {
@@ -38,7 +30,11 @@ export function addLearnedKey(
       `An appliance can have up to ${LIMITS.learnedKeysPerAppliance} learned keys. Remove one to add another.`,
     );
   }
-  const key = { ...input, id: nanoid(), irCode: normalizeIrCode(input.irCode) };
+  const key = {
+    ...input,
+    id: nanoid(),
+    irCode: formatIrCode(parseIrCodeInput(input.irCode, 'irCode')),
+  };
   return replaceKey([...keys, key], key);
 }
 

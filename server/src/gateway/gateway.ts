@@ -57,7 +57,7 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
   const announcedConnections = new WeakSet<HubConnection>();
   const revocationTopic = bus.openTopic<string>('hub-revoked');
   const logInHub = createHubLogin(context);
-  const storePresence = startPresence(context, replicaId, connection => {
+  const presence = startPresence(context, replicaId, connection => {
     if (!connection.isReady || announcedConnections.has(connection)) return;
     announcedConnections.add(connection);
     events.emit('ready', connection.login);
@@ -74,14 +74,14 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
   function registerIfReady(connection: HubConnection): void {
     if (!connection.isReady) return;
     connections.set(connection.login.hubId, connection);
-    void storePresence(connection);
+    presence.store(connection);
   }
 
-  async function closeConnection(connection: HubConnection): Promise<void> {
+  function closeConnection(connection: HubConnection): void {
     connection.close();
     if (getConnection(connection.login.hubId) !== connection) return;
     connections.delete(connection.login.hubId);
-    await storePresence(connection);
+    presence.store(connection);
   }
 
   /** A malformed message is ignored. */
@@ -110,7 +110,7 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
       registerIfReady(connection);
     },
     onMessage: receiveMessage,
-    onClose: connection => void closeConnection(connection),
+    onClose: closeConnection,
   });
   const listener = await startListener(context, broker.handleSocket).catch(
     async (error: unknown) => {
@@ -136,11 +136,8 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
       for (const hubId of hubIds) revocationTopic.publish(hubId);
     },
     async close() {
-      await Promise.all([
-        ...[...connections.values()].map(closeConnection),
-        broker.close(),
-        listener.close(),
-      ]);
+      for (const connection of connections.values()) closeConnection(connection);
+      await Promise.all([presence.flush(), broker.close(), listener.close()]);
     },
   };
 }

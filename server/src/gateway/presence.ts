@@ -21,17 +21,24 @@ const HUB_VIEWER_IDS = sql`array(
   where appliances.hub_id = hubs.id
 )`;
 
-/**
- * Keeps each hub's status, last heartbeat and replica in the database. Returns the function that
- * stores a connection's current state; `onStored` follows, unless the connection has been
- * superseded or revoked, in which case it is closed.
- */
+interface Presence {
+  /**
+   * Stores the connection's current state. `onStored` follows, unless the connection has been
+   * superseded or revoked, in which case it is closed.
+   */
+  store(connection: HubConnection): void;
+  /** Resolves when every write requested so far has ended. */
+  flush(): Promise<void>;
+}
+
+/** Keeps each hub's status, last heartbeat and replica in the database. */
 export function startPresence(
   { db, clock, log, bus, live, tasks }: ServerContext,
   replicaId: string,
   onStored: (connection: HubConnection) => void,
-): (connection: HubConnection) => Promise<void> {
+): Presence {
   const unstoredConnections = new Set<HubConnection>();
+  let lastWrite = Promise.resolve();
   let recoveredAt = clock.now();
 
   function publishStatus(changes: StatusChange[], status: HubStatus): void {
@@ -110,5 +117,10 @@ export function startPresence(
     await markSilentHubsOffline();
   });
 
-  return storePresence;
+  return {
+    store(connection) {
+      lastWrite = storePresence(connection);
+    },
+    flush: () => lastWrite,
+  };
 }
