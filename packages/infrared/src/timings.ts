@@ -1,5 +1,7 @@
 /** A space at least this long ends a section: a frame, a repeat of it, or one part of a long frame. */
 const SECTION_GAP_US = 5500;
+/** Slow protocols have spaces of that length inside a frame, so a short section needs a longer gap. */
+const SHORT_SECTION = { timingCount: 22, gapUs: 15_000 };
 
 const DURATION_TOLERANCE = { ratio: 0.3, minUs: 250 };
 /** Receivers move time between a mark and its space but keep their sum, so the sum is held tighter. */
@@ -16,9 +18,11 @@ export function isSectionEnd(timings: readonly number[], spaceIndex: number): bo
 
 /** Returns the index of each section's first mark. */
 export function findSectionStarts(timings: readonly number[]): number[] {
-  const starts: number[] = [];
-  for (let index = 0; index < timings.length; index += 2) {
-    if (index === 0 || isSectionEnd(timings, index - 1)) starts.push(index);
+  const starts = [0];
+  for (let index = 2; index < timings.length; index += 2) {
+    const isLongSection = index - (starts.at(-1) ?? 0) > SHORT_SECTION.timingCount;
+    const gapUs = isLongSection ? SECTION_GAP_US : SHORT_SECTION.gapUs;
+    if ((timings[index - 1] ?? 0) >= gapUs) starts.push(index);
   }
   return starts;
 }

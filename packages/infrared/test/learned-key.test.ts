@@ -45,6 +45,11 @@ describe('learning', () => {
     expect(createLearnedFrame([...NEC_REPEAT, 96_000, ...NEC_REPEAT])).toBeNull();
   });
 
+  test('accepts a slow protocol with long spaces inside its frame', () => {
+    const timings = [18_000, 7000, 2300, 9000, 11_500, 2300, 2300, 7000, 2300];
+    expect(createLearnedFrame(timings)).toEqual({ carrierHz: 38_000, timings });
+  });
+
   test('keeps the whole frames of a press that is too long to send', () => {
     const heldKey = Array(20)
       .fill([...buildNecTimings('20df10ef'), 40_000])
@@ -75,6 +80,11 @@ describe('matching', () => {
   test('ignores repeats, also one that was cut short', () => {
     const { timings } = renderCode('symphony.1b.01');
     expect(matchesLearnedKey(learnTimings(timings.slice(0, -8)), timings.slice(0, 23))).toBe(true);
+  });
+
+  test('ignores a damaged repeat', () => {
+    const { timings } = renderCode('symphony.1b.01');
+    expect(matchesLearnedKey(learnTimings(timings.with(30, 2600)), timings)).toBe(true);
   });
 
   test('rejects a press that differs in one bit of its second part', () => {

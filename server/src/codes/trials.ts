@@ -25,17 +25,15 @@ type TrialStep = 'power' | 'secondKey';
 
 const TRIAL_TEMPERATURE_STEP_C = 2;
 
-/** The first step starts a unit that is off, as a new appliance would; the second raises its temperature. */
+/** The first step starts the unit a little warm. The second leaves it in a new appliance's settings. */
 function renderAcTrial(
   codeSetId: string,
   capabilities: Capabilities,
   step: TrialStep,
 ): Frame | null {
   const settings = createInitialSettings('ac', capabilities, step === 'secondKey');
-  const params =
-    step === 'power'
-      ? { power: true }
-      : { setTempC: (settings.setTempC ?? 0) + TRIAL_TEMPERATURE_STEP_C };
+  const offsetC = step === 'power' ? TRIAL_TEMPERATURE_STEP_C : 0;
+  const params = { power: true, setTempC: (settings.setTempC ?? 0) + offsetC };
   const appliance = { capabilities, levelCount: null, learnedKeys: [] };
   const transmission = planCommand(appliance, settings, { action: 'set', params }, 'user')
     ?.transmissions[0];

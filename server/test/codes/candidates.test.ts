@@ -53,8 +53,8 @@ test('when the second key gets no response, an alternative with the same power c
 });
 
 test.each([
-  ['power', 24],
-  ['secondKey', 26],
+  ['power', 26],
+  ['secondKey', 24],
 ])("an air conditioner's %s test cools to %i °C", async (step, setTempC) => {
   const [{ codeSetId }] = await listCandidates('ac', 'Gree');
   const match = decodeForCodeSet(codeSetId, await sendTrial(owner, hub, { codeSetId, step }));

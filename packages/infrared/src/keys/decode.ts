@@ -77,12 +77,23 @@ function readFields(protocol: KeyProtocol, readSymbol: SymbolReader): FieldValue
   return values;
 }
 
+/** A biphase frame's timing count depends on its bits; every other protocol's is fixed. */
+const FIXED_TIMING_COUNTS = new Map(
+  KEY_PROTOCOLS.filter(({ halfBitUs }) => !halfBitUs).map(protocol => [
+    protocol,
+    encodeSingleFrame(protocol, { address: 0, command: 0, toggle: 0 }).length,
+  ]),
+);
+
 /** Reads the fields, encodes them again, and accepts them only if that reproduces the timings. */
 function decodeAt(
   protocol: KeyProtocol,
   timings: readonly number[],
   start: number,
 ): KeyCode | null {
+  const timingCount = FIXED_TIMING_COUNTS.get(protocol);
+  if (timingCount && !isSectionEnd(timings, start + timingCount)) return null;
+
   const readSymbol = protocol.halfBitUs
     ? createBiphaseReader(timings, start, protocol.halfBitUs)
     : createPulseReader(timings, start);

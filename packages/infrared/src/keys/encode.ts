@@ -28,7 +28,7 @@ function encodeLayout(protocol: KeyProtocol, layout: Layout, values: FieldValues
     const symbols = segment.symbols ?? protocol.symbols;
     const value = getSegmentValue(segment, values);
     for (const offset of listSymbolOffsets(protocol, segment)) {
-      pulses.push(...(symbols[(value >>> offset) % symbols.length] ?? []));
+      for (const pulse of symbols[(value >>> offset) % symbols.length] ?? []) pulses.push(pulse);
     }
   }
   return pulses;

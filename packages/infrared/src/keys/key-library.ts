@@ -22,6 +22,8 @@ const ALL_BRANDS_WEIGHT = 2;
 interface DescribedSet extends Candidate {
   keySet: KeySet;
   powerCode: string;
+  powerRole: KeyRole;
+  hasSecondKey: boolean;
   /** Equal for two sets that the second-key test cannot tell apart. */
   secondKeyCode: string;
 }
@@ -43,6 +45,8 @@ function describeSet(keySet: KeySet): DescribedSet | null {
     protocol: powerKey.code.protocol.name,
     keySet,
     powerCode: formatKeyCode(powerKey.code),
+    powerRole: powerKey.role,
+    hasSecondKey: secondKey !== undefined,
     secondKeyCode: secondKey ? `${secondKey.role}=${formatKeyCode(secondKey.code)}` : codeSet,
   };
 }
@@ -83,6 +87,11 @@ function sortByScore<Item>(items: readonly Item[], getScore: (item: Item) => num
     .map(({ item }) => item);
 }
 
+/** A set without a second key is accepted untested, which would hide the sets after it. */
+function sortTestableFirst(sets: readonly DescribedSet[]): DescribedSet[] {
+  return sortByScore(sets, set => Number(set.hasSecondKey));
+}
+
 /** `relatedBrands` maps each maker to a comma-separated list of brands that sell its appliances. */
 export function createKeyLibrary(
   rows: readonly TableRow[],
@@ -119,10 +128,17 @@ export function createKeyLibrary(
 
   function groupByPowerCode(brand: string): Candidate[][] {
     const getScore = createScorer(brand);
-    const groups = [...groupBy(sortByScore(sets, getScore), set => set.powerCode).values()];
-    return sortByScore(groups, group => sumBy(group, getScore)).map(group =>
-      uniqueBy(group, set => set.secondKeyCode),
-    );
+    const rankGroups = (items: RankedSet[], getKey: (set: RankedSet) => string): RankedSet[][] =>
+      sortByScore([...groupBy(items, getKey).values()], group => sumBy(group, getScore));
+
+    return rankGroups(sortByScore(sets, getScore), set => set.powerCode).map(group => {
+      // One code toggles some appliances and only switches others on. The likelier meaning leads.
+      const ranked = uniqueBy(
+        rankGroups(group, set => set.powerRole).flat(),
+        set => set.secondKeyCode,
+      );
+      return [...ranked.slice(0, 1), ...sortTestableFirst(ranked.slice(1))];
+    });
   }
 
   function identify(timings: readonly number[], brand: string): KeyMatch[] {

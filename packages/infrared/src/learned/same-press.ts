@@ -10,6 +10,7 @@ const MAX_SECTION_COUNT = 8;
 interface Section {
   timings: number[];
   code: KeyCode | undefined;
+  repeatCount: number;
 }
 
 function isSameSection(left: Section, right: Section): boolean {
@@ -26,10 +27,17 @@ function listDistinctSections(timings: readonly number[]): Section[] {
   for (const section of splitSections(timings)) {
     if (sections.length === MAX_SECTION_COUNT) break;
     if (section.length < MIN_SECTION_LENGTH) continue;
-    if (sections.some(earlier => containsTimingsAt(earlier.timings, 0, section))) continue;
-    sections.push({ timings: section, code: decodeKeyCodes(section)[0] });
+    const original = sections.find(earlier => containsTimingsAt(earlier.timings, 0, section));
+    if (original) original.repeatCount++;
+    else sections.push({ timings: section, code: decodeKeyCodes(section)[0], repeatCount: 0 });
   }
   return sections;
+}
+
+/** Beside a key frame that is sent three times or more, an unreadable section is a damaged repeat. */
+function dropDamagedRepeats(sections: Section[]): Section[] {
+  const isRepeatedKey = sections.some(({ code, repeatCount }) => code && repeatCount >= 2);
+  return isRepeatedKey ? sections.filter(({ code }) => code) : sections;
 }
 
 /** Whether `timings` holds a frame, and not just noise or a held key's repeat bursts. */
@@ -43,7 +51,7 @@ export type PressMatcher = (press: readonly number[]) => boolean;
 export function createPressMatcher(heard: readonly number[]): PressMatcher {
   const heardSections = listDistinctSections(heard);
   return press => {
-    const sections = listDistinctSections(press);
+    const sections = dropDamagedRepeats(listDistinctSections(press));
     if (sections.length === 0)
       return heard.length === press.length && containsTimingsAt(heard, 0, press);
     return sections.every(section => heardSections.some(other => isSameSection(section, other)));

@@ -10,22 +10,27 @@ function defineKaseikyoVariant(name: string, fields: Layout): KeyProtocol {
       [432, -1296],
     ],
     layout: [[3456, -1728], { field: 'address', bits: 24 }, ...fields, [432]],
-    repeat: { count: 2, periodUs: 130_000 },
   };
 }
 
-export const KASEIKYO = defineKaseikyoVariant('kaseikyo', [
-  { field: 'command', bits: 16 },
-  { bits: 8, value: ({ address, command }) => (address >> 16) ^ command ^ (command >> 8) },
-]);
+export const KASEIKYO: KeyProtocol = {
+  ...defineKaseikyoVariant('kaseikyo', [
+    { field: 'command', bits: 16 },
+    { bits: 8, value: ({ address, command }) => (address >> 16) ^ command ^ (command >> 8) },
+  ]),
+  repeat: { count: 2, periodUs: 130_000 },
+};
 
 /** For vendors with a checksum of their own, which counts as part of the command. */
 const KASEIKYO_48 = defineKaseikyoVariant('kaseikyo48', [{ field: 'command', bits: 24 }]);
 
-const KASEIKYO_40 = defineKaseikyoVariant('kaseikyo40', [
-  { field: 'command', bits: 8 },
-  { bits: 8, value: ({ address, command }) => (address >> 16) ^ command },
-]);
+const KASEIKYO_40: KeyProtocol = {
+  ...defineKaseikyoVariant('kaseikyo40', [
+    { field: 'command', bits: 8 },
+    { bits: 8, value: ({ address, command }) => (address >> 16) ^ command },
+  ]),
+  repeat: KASEIKYO.repeat,
+};
 
 function defineMatsushitaVariant(name: string, addressBits: number): KeyProtocol {
   return {

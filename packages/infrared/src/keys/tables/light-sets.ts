@@ -4,8 +4,7 @@ export const LIGHT_SETS = `
 power powerOn powerOff brightnessUp brightnessDown
 kaseikyo40.9522c  -  2d 2f 2a 2b | Panasonic
 nec.00            -  00 01 07 09 | JYSK, Msmkeji
-nec.00            -  00 02 04 06 | Bower
-nec.00            -  00 02 12 10 | Lucoza
+nec.00            -  00 02 04 06 | Bower, Lucoza
 nec.00            -  01 00 14 0e | Candle Choice, HomeMost
 nec.00            -  05 04 06 07 | Kikilive
 nec.00            -  07 06 04 05 | Sylvania

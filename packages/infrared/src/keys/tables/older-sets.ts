@@ -69,7 +69,6 @@ kaseikyo.a02002   3d1c 2000 2100 3200 -  a1c | Panasonic*12, Technics*2
 kaseikyo.a02002   bfc2 b0c2 b1c2 -  -  87c2 | Panasonic*8
 kaseikyo48.15343  40004 62004 73004 -  -  -  | JVC, Samsung
 matsushita22.00   20 01 0d 0b 2a -  | Panasonic
-mitsubishi.a3     17 1e 1f -  -  -  | JVC
 nec.00            10 09 17 40 -  -  | Pioneer
 nec.36            19 1a 1b 1c -  -  | Fisher
 nec.7a            1d 1a 1b 1c -  -  | Yamaha*2

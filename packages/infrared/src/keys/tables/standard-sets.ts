@@ -37,6 +37,7 @@ export const STANDARD_LIGHT_SETS = `
 power powerOn powerOff brightnessUp brightnessDown
 necx.ef00          -  03 02 00 01 | ?
 nec.00             40 -  -  5c 5d | ?
+nec.00             -  40 41 5c 5d | ?
 nec.00             -  0d 1f 09 1d | ?
 nec.00             -  07 06 05 04 | ?
 necx.6d82          -  a6 be ba bb | NEC, Hotalux
