@@ -97,7 +97,7 @@ test('one press finds an air conditioner, and the app then follows its remote', 
   await pressWhenListening(page, hub, ac, { power: true, setTempC: 22 });
   await getButton(page, 'Send a new temperature').click();
   await getButton(page, 'Yes').click();
-  expect(ac.state).toMatchObject({ power: true, setTempC: 26 });
+  expect(ac.state).toMatchObject({ power: true, setTempC: 24 });
   await saveAsOn(page);
   await expect(getButton(page, 'Turn off Air conditioner')).toBeVisible();
 
@@ -119,7 +119,7 @@ test('an appliance of type "other" is controlled by its learned keys', async ({
   await getButton(page, 'Learn Power').click();
   await pressWhenListening(page, hub, appliance, 'power');
   await getButton(page, 'Save key').click();
-  await getButton(page, 'Another key').click();
+  await getButton(page, 'Extra key').click();
   await pressWhenListening(page, hub, appliance, 'input');
   await page.getByLabel('Key name').fill('Flame colour');
   await getButton(page, 'Save key').click();

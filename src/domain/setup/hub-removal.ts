@@ -17,6 +17,6 @@ export function describeHubRemoval(
   const pronoun = names.length === 1 ? 'its' : 'their';
   const applianceOutcome = destination
     ? `${formatList(names)} will move to ${destination.name} and keep ${pronoun} learned keys, shares, scenes and schedules.`
-    : `${formatList(names, names.length)} will be deleted too, with ${pronoun} learned keys, shares, scene actions and schedule targets. This can't be undone.`;
+    : `${formatList(names, names.length)} will be deleted too, with ${pronoun} learned keys, and taken out of scenes, schedules and shares. This can't be undone.`;
   return `${applianceOutcome}\n\n${hubOutcome}`;
 }

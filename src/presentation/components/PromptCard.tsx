@@ -32,6 +32,6 @@ export function PromptCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.lg },
+  card: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.lg },
   illustration: { alignItems: 'center', gap: 12 },
 });

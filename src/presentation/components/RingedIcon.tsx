@@ -31,7 +31,7 @@ export function RingedIcon({ icon, tone = 'primary', pulsing }: RingedIconProps)
     <View style={[styles.ring, styles.outerRing, { borderColor: tint }]}>
       {pulsing && <Pulse color={colors[tone]} />}
       <View style={[styles.ring, styles.innerRing, { backgroundColor: tint }]}>
-        <IconCircle icon={icon} tone={tone} size={ICON_DIAMETER} filled />
+        <IconCircle icon={icon} tone={tone} size={ICON_DIAMETER} filled={tone !== 'warning'} />
       </View>
     </View>
   );

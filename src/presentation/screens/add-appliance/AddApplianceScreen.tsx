@@ -5,29 +5,22 @@ import { listTypeRoles } from '../../../domain/setup/learned-keys';
 import type { FlowHeader } from '../../components/FlowScreen';
 import { Screen } from '../../components/Screen';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSetupGuard } from '../../hooks/useSetupGuard';
 import type { SetupParamList } from '../../navigation/params/setup';
 import type { ScreenProps } from '../../navigation/types';
 import { createAppliance, usePairedHubs } from '../../store/setup.store';
 import { NoHubs } from '../hubs/NoHubs';
 import { KeyForm } from '../learn/KeyForm';
 import { LearnKeySteps } from '../learn/LearnKeySteps';
-import { ListenStep } from '../learn/ListenStep';
 import { DetailsStep } from './DetailsStep';
 import { KeyListStep } from './KeyListStep';
+import { MatchStep } from './MatchStep';
 import { NoResponseStep } from './NoResponseStep';
 import { TargetStep } from './TargetStep';
 import { TrialStep } from './TrialStep';
 
 const TITLE = 'Add appliance';
 const STEP_COUNT = 3;
-
-const CANCEL_PROMPT = {
-  title: 'Stop setting up?',
-  message: "This appliance hasn't been added yet.",
-  confirmLabel: 'Stop',
-  cancelLabel: 'Keep going',
-};
 
 export function AddApplianceScreen({
   navigation,
@@ -50,7 +43,10 @@ function SetupSteps({ initialHubId }: { initialHubId: string }): ReactElement {
   const closeScreen = useCloseScreen();
   const [setup, dispatch] = useReducer(reduceApplianceSetup, initialHubId, createApplianceSetup);
   const { step, target, learnedKeys } = setup;
-  const disableGuard = useDiscardGuard(step.name !== 'target', CANCEL_PROMPT);
+  const disableGuard = useSetupGuard(
+    step.name !== 'target',
+    "This appliance hasn't been added yet.",
+  );
 
   function createHeader(stepNumber: number): FlowHeader {
     const progress = { stepNumber, stepCount: STEP_COUNT };
@@ -75,14 +71,7 @@ function SetupSteps({ initialHubId }: { initialHubId: string }): ReactElement {
     case 'noResponse':
       return <NoResponseStep {...stepProps} powerCodeSetId={step.powerCodeSetId} />;
     case 'match':
-      return (
-        <ListenStep
-          header={header}
-          target={target}
-          title="Turn it on with its remote"
-          onCaptured={press => dispatch({ type: 'pressCaptured', press })}
-        />
-      );
+      return <MatchStep {...stepProps} />;
     case 'keys':
       return <KeyListStep {...stepProps} learnedKeys={learnedKeys} />;
     case 'learnKey':

@@ -2,6 +2,7 @@ import { routes } from '@hearthbeam/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { suggestApplianceName } from '../../../domain/setup/suggestions';
 import { Button } from '../../components/Button';
@@ -43,7 +44,13 @@ export function DetailsStep({ header, target, onSave }: DetailsStepProps): React
   const { control } = form;
   const { dirtyFields } = form.formState;
   const power = useController({ control, name: 'power' });
-  const [save, isSaving] = useFormSubmit(form, onSave);
+  const [submit, isSaving] = useFormSubmit(form, onSave);
+
+  function save(): void {
+    // The keyboard would cover an error under the power question.
+    Keyboard.dismiss();
+    submit();
+  }
 
   return (
     <FlowScreen

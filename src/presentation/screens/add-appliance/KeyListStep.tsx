@@ -54,7 +54,7 @@ export function KeyListStep({
               onPress={() => learnKey(role)}
             />
           ))}
-          <Tile icon="add" tone="neutral" label="Another key" onPress={() => learnKey(null)} />
+          <Tile icon="add" tone="neutral" label="Extra key" onPress={() => learnKey(null)} />
         </TileGrid>
       )}
       {hasKeys && (

@@ -25,7 +25,7 @@ export function NoResponseStep({
       >
         {powerCodeSetId ? (
           <Button
-            label="Keep the power code"
+            label="Continue with power only"
             variant="outlined"
             onPress={() =>
               dispatch({ type: 'stepOpened', step: { name: 'details', codeSetId: powerCodeSetId } })

@@ -4,6 +4,23 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { StepProps } from './step-props';
 
+const OPTIONS = [
+  {
+    name: 'match',
+    icon: 'settings-remote',
+    tone: 'success',
+    title: 'Find it with one press',
+    detail: 'Point the remote at the hub',
+  },
+  {
+    name: 'keys',
+    icon: 'school',
+    tone: 'warning',
+    title: 'Learn',
+    detail: 'Teach the keys one at a time',
+  },
+] as const;
+
 interface RemoteOptionsProps extends Pick<StepProps, 'dispatch'> {
   disabled?: boolean;
 }
@@ -11,26 +28,15 @@ interface RemoteOptionsProps extends Pick<StepProps, 'dispatch'> {
 export function RemoteOptions({ dispatch, disabled }: RemoteOptionsProps): ReactElement {
   return (
     <Section title="Have the original remote?">
-      <Card flush>
-        <ListRow
-          icon="settings-remote"
-          tone="success"
-          title="Find it with one press"
-          detail="Point the remote at the hub"
-          disabled={disabled}
-          onPress={() => dispatch({ type: 'stepOpened', step: { name: 'match' } })}
-        />
-      </Card>
-      <Card flush>
-        <ListRow
-          icon="school"
-          tone="warning"
-          title="Learn"
-          detail="Teach the keys one at a time"
-          disabled={disabled}
-          onPress={() => dispatch({ type: 'stepOpened', step: { name: 'keys' } })}
-        />
-      </Card>
+      {OPTIONS.map(({ name, ...rowProps }) => (
+        <Card key={name} flush>
+          <ListRow
+            {...rowProps}
+            disabled={disabled}
+            onPress={() => dispatch({ type: 'stepOpened', step: { name } })}
+          />
+        </Card>
+      ))}
     </Section>
   );
 }

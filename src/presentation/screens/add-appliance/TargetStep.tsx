@@ -1,7 +1,5 @@
-import { APPLIANCE_TYPES, routes } from '@hearthbeam/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { APPLIANCE_TYPES } from '@hearthbeam/contract';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { APPLIANCE_TYPE_LABELS } from '../../../domain/labels';
 import type { SetupTarget } from '../../../domain/setup/appliance-setup';
@@ -9,55 +7,42 @@ import { APPLIANCE_ICONS } from '../../components/appliance-icons';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FlowScreen } from '../../components/FlowScreen';
-import { FormError } from '../../components/FormError';
 import { InlineNotice } from '../../components/InlineNotice';
+import { SelectField } from '../../components/SelectField';
 import { Tile } from '../../components/Tile';
 import { TileGrid } from '../../components/TileGrid';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { listCodeCandidates } from '../../store/codes.store';
 import { useIsOffline } from '../../store/connection.store';
 import { useHub } from '../../store/setup.store';
 import { SPACING } from '../../theme';
 import { HubField } from '../hubs/HubField';
-import { BrandField } from './BrandField';
+import { BrandSheet } from './BrandSheet';
 import { RemoteOptions } from './RemoteOptions';
 import type { StepProps } from './step-props';
 
 export function TargetStep({ header, target, dispatch }: StepProps): ReactElement {
   const isHubOnline = useHub(target.hubId)?.status === 'online';
   const isDisabled = useIsOffline() || !isHubOnline;
-  const form = useForm({
-    resolver: zodResolver(routes.listCodeCandidates.query),
-    values: { type: target.type, brand: target.brand },
+  const [isBrandSheetOpen, setIsBrandSheetOpen] = useState(false);
+  const [loadCandidates, isLoading] = useAsyncAction(async () => {
+    const candidates = await listCodeCandidates(target.type, target.brand);
+    dispatch({ type: 'candidatesLoaded', target, candidates });
   });
-  const [loadCandidates, isLoading] = useFormSubmit(form, async ({ type, brand }) =>
-    dispatch({
-      type: 'candidatesLoaded',
-      target,
-      candidates: await listCodeCandidates(type, brand),
-    }),
-  );
-  const { errors } = form.formState;
   const hasCodeSets = target.type !== 'other';
 
   function changeTarget(changes: Partial<SetupTarget>): void {
     dispatch({ type: 'targetChosen', target: { ...target, ...changes } });
   }
 
+  function continueSetup(): void {
+    if (!hasCodeSets) dispatch({ type: 'stepOpened', step: { name: 'keys' } });
+    else if (target.brand) loadCandidates();
+    else setIsBrandSheetOpen(true);
+  }
+
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label="Continue"
-        loading={isLoading}
-        disabled={isDisabled}
-        onPress={
-          hasCodeSets
-            ? loadCandidates
-            : () => dispatch({ type: 'stepOpened', step: { name: 'keys' } })
-        }
-      />
-    </>
+    <Button label="Continue" loading={isLoading} disabled={isDisabled} onPress={continueSetup} />
   );
   return (
     <FlowScreen {...header} footer={footer}>
@@ -83,17 +68,24 @@ export function TargetStep({ header, target, dispatch }: StepProps): ReactElemen
           </TileGrid>
         </Field>
         {hasCodeSets ? (
-          <BrandField
-            type={target.type}
-            brand={target.brand}
-            error={errors.brand && 'Choose a brand.'}
-            onChange={brand => changeTarget({ brand })}
+          <SelectField
+            label="Brand"
+            value={target.brand}
+            placeholder="Choose a brand"
+            onPress={() => setIsBrandSheetOpen(true)}
           />
         ) : (
           <InlineNotice message="Anything with an infrared remote works. Next, the hub learns its keys from the original remote." />
         )}
       </View>
       {hasCodeSets && <RemoteOptions dispatch={dispatch} disabled={isDisabled} />}
+      <BrandSheet
+        visible={isBrandSheetOpen}
+        type={target.type}
+        selected={target.brand}
+        onSelect={brand => changeTarget({ brand })}
+        onClose={() => setIsBrandSheetOpen(false)}
+      />
     </FlowScreen>
   );
 }

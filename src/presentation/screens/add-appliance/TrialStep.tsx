@@ -22,7 +22,7 @@ const INSTRUCTIONS = {
   },
   secondKey: {
     title: 'Check one more key',
-    message: 'Some models share only their power code. Wait until the appliance is fully on.',
+    message: 'Similar models share some of their codes. Make sure the appliance is fully on first.',
   },
 };
 

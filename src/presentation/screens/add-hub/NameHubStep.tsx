@@ -33,10 +33,10 @@ export function NameHubStep({ header, hubId }: NameHubStepProps): ReactElement {
     defaultValues: { name: suggestHubName(suggestedRoom, otherHubs), room: suggestedRoom },
   });
   const { isDirty } = form.formState;
-  const [savedName, setSavedName] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
   const [save, isSaving] = useFormSubmit(form, async values => {
     await updateHub(hubId, values);
-    setSavedName(values.name);
+    setIsSaved(true);
   });
 
   /** The name follows the room until the user types one. */
@@ -47,7 +47,7 @@ export function NameHubStep({ header, hubId }: NameHubStepProps): ReactElement {
     }
   }
 
-  if (savedName !== null) return <HubReadyStep header={header} hubId={hubId} name={savedName} />;
+  if (isSaved) return <HubReadyStep header={header} hubId={hubId} />;
   return (
     <FlowScreen
       {...header}
@@ -65,7 +65,7 @@ export function NameHubStep({ header, hubId }: NameHubStepProps): ReactElement {
   );
 }
 
-function HubReadyStep({ header, hubId, name }: NameHubStepProps & { name: string }): ReactElement {
+function HubReadyStep({ header, hubId }: NameHubStepProps): ReactElement {
   const navigation = useNavigation<StackNavigation<SetupParamList>>();
   const footer = (
     <>
@@ -78,7 +78,7 @@ function HubReadyStep({ header, hubId, name }: NameHubStepProps & { name: string
       <PromptCard
         icon="check"
         tone="success"
-        title={`${name} is ready`}
+        title="Your hub is ready"
         message="Now add the air conditioner, TV, fan or light that it should control."
       />
     </FlowScreen>

@@ -6,20 +6,13 @@ import { CountdownNotice } from '../../components/CountdownNotice';
 import { FlowScreen, type FlowHeader } from '../../components/FlowScreen';
 import { InlineNotice } from '../../components/InlineNotice';
 import { PromptCard } from '../../components/PromptCard';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSetupGuard } from '../../hooks/useSetupGuard';
 import { FailureStep } from './FailureStep';
 import { PermissionStep } from './PermissionStep';
 import { ScanStep } from './ScanStep';
 import { TimeoutStep } from './TimeoutStep';
 import { usePairing } from './usePairing';
 import { WifiStep } from './WifiStep';
-
-const CANCEL_PROMPT = {
-  title: 'Stop setting up?',
-  message: "The hub isn't connected yet. You'll have to start again to finish.",
-  confirmLabel: 'Stop',
-  cancelLabel: 'Keep going',
-};
 
 interface PairingStepsProps {
   title: string;
@@ -38,7 +31,10 @@ export function PairingSteps({
   const navigation = useNavigation();
   const stepNumber = getPairingStepNumber(state);
   const hasProgress = wifiForm.formState.isDirty;
-  useDiscardGuard(hasProgress && state.phase !== 'online', CANCEL_PROMPT);
+  useSetupGuard(
+    hasProgress && state.phase !== 'online',
+    "The hub isn't connected yet. You'll have to start again to finish.",
+  );
 
   const scanForHubs = (): void => flow.scanForHubs();
   const returnToStart = (): void => flow.returnToStart();

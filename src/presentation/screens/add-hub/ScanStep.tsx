@@ -3,9 +3,11 @@ import type { DiscoveredHub } from '../../../domain/device/hub-provisioner';
 import { getSignalStrength, type SignalStrength } from '../../../domain/setup/pairing-state';
 import { Card } from '../../components/Card';
 import { FlowScreen, type FlowHeader } from '../../components/FlowScreen';
+import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { PromptCard } from '../../components/PromptCard';
 import { Section } from '../../components/Section';
+import { StepHeading } from '../../components/StepHeading';
 
 const DISTANCE_LABELS: Record<SignalStrength, string> = {
   strong: 'Very close',
@@ -34,32 +36,40 @@ export function ScanStep({
   onSelect,
   onRescan,
 }: ScanStepProps): ReactElement {
-  const hasHubs = hubs.length > 0;
+  if (hubs.length === 0) {
+    return (
+      <FlowScreen {...header}>
+        <PromptCard
+          pulsing
+          icon="bluetooth-searching"
+          title="Looking for your hub"
+          message="Keep your phone close to it."
+        />
+      </FlowScreen>
+    );
+  }
   return (
     <FlowScreen {...header}>
-      <PromptCard
-        pulsing={isScanning}
-        icon="bluetooth-searching"
-        title={hasHubs ? 'Choose your hub' : 'Looking for your hub'}
-        message="Keep your phone close to it."
+      <StepHeading
+        title="Choose your hub"
+        message="If there are several, hold your phone next to yours and choose the closest."
       />
-      {hasHubs && (
-        <Section
-          title="In pairing mode"
-          action={isScanning ? undefined : { label: 'Scan again', onPress: onRescan }}
-        >
-          {hubs.map(hub => (
-            <Card key={hub.deviceId} flush>
-              <ListRow
-                icon="router"
-                title={hub.name}
-                detail={describeDistance(hub, hubs)}
-                onPress={() => onSelect(hub)}
-              />
-            </Card>
-          ))}
-        </Section>
-      )}
+      <Section
+        title="In pairing mode"
+        action={isScanning ? undefined : { label: 'Scan again', onPress: onRescan }}
+      >
+        {hubs.map(hub => (
+          <Card key={hub.deviceId} flush>
+            <ListRow
+              icon="router"
+              title={hub.name}
+              detail={describeDistance(hub, hubs)}
+              onPress={() => onSelect(hub)}
+            />
+          </Card>
+        ))}
+        {isScanning && <InlineNotice busy message="Looking for more…" />}
+      </Section>
     </FlowScreen>
   );
 }

@@ -41,7 +41,7 @@ export function TimeoutStep({ header, onRetry, onRestarted }: TimeoutStepProps):
         icon="cloud-off"
         tone="warning"
         title="The hub didn't come online"
-        message="It joined your Wi-Fi but hasn't reached Hearthbeam. Check that the network has internet and no sign-in page, then retry. To use another network, restart the hub."
+        message="Check that your Wi-Fi has internet and no sign-in page, then retry. To use another network, restart the hub."
       />
     </FlowScreen>
   );

@@ -21,9 +21,9 @@ import { createThemedStyles, ICON_SIZE, SPACING } from '../../theme';
 import type { WifiForm } from './usePairing';
 
 const SIGNAL_INDICATORS: Record<SignalStrength, { icon: IconName; label: string }> = {
-  strong: { icon: 'wifi', label: 'Strong signal' },
-  fair: { icon: 'wifi-2-bar', label: 'Fair signal' },
-  weak: { icon: 'wifi-1-bar', label: 'Weak signal' },
+  strong: { icon: 'signal-wifi-4-bar', label: 'Strong signal' },
+  fair: { icon: 'network-wifi-3-bar', label: 'Fair signal' },
+  weak: { icon: 'network-wifi-1-bar', label: 'Weak signal' },
 };
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
@@ -108,7 +108,7 @@ export function WifiStep({
             </SelectedNetwork>
           )}
           {isTyped && (
-            <SelectedNetwork form={form} row={{ icon: 'wifi', title: 'Another network' }}>
+            <SelectedNetwork form={form} row={{ icon: 'wifi-find', title: 'Another network' }}>
               <TextField
                 {...VERBATIM_INPUT}
                 control={control}

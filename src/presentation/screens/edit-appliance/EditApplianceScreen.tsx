@@ -120,7 +120,7 @@ function LearnedKeyList({ appliance }: { appliance: Appliance }): ReactElement {
             dense
             {...iconProps}
             title={key.label}
-            detail={key.role ? `Works as ${label}` : label}
+            detail={key.role ? `Works as “${label}”` : label}
             onPress={() => navigation.navigate('EditKey', { applianceId, keyId: key.id })}
           />
         );

@@ -14,7 +14,8 @@ import { PasteCodeStep } from './PasteCodeStep';
 const CAPTURED_HEADING = { title: 'Got it', message: 'Name the key, and try it before you save.' };
 const UNMATCHED_HEADING = {
   title: "Let's learn this remote",
-  message: "It isn't in the code library, so the hub learns its keys. This press is the first.",
+  message:
+    "It isn't in the code library, so the hub will learn its keys, starting with the one you pressed.",
 };
 
 interface LearnKeyStepsProps extends Pick<
