@@ -3,6 +3,9 @@ import { formatTemperature, type TemperatureUnit } from '../format-text';
 import { formatClockTime } from '../format-time';
 import { formatDayAndTime } from './format-timing';
 
+/** Prevents a line break after the dash of a range. */
+const WORD_JOINER = '\u2060';
+
 export type UnitTemperatures = MissionParticipation['prevSetTemps'][number];
 
 export const REASON_LABELS: Record<NonNullable<MissionParticipation['reason']>, string> = {
@@ -31,7 +34,7 @@ export function formatAdjustment(
 
 /** "Tomorrow, 17:00–19:00", in the phone's time zone. */
 export function formatEventPeriod({ startAt, endAt }: MissionEvent, nowMs: number): string {
-  return `${formatDayAndTime(startAt, nowMs)}–${formatClockTime(endAt)}`;
+  return `${formatDayAndTime(startAt, nowMs)}–${WORD_JOINER}${formatClockTime(endAt)}`;
 }
 
 /** Why an active event will not be achieved; null while it still can be. */

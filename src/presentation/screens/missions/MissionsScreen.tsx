@@ -1,4 +1,4 @@
-import { MINUTE_MS, type MissionEvent, type MissionOverview } from '@hearthbeam/contract';
+import { MINUTE_MS, type MissionOverview } from '@hearthbeam/contract';
 import type { ReactElement } from 'react';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen } from '../../components/Screen';
@@ -6,35 +6,40 @@ import { useNow } from '../../hooks/useNow';
 import { useResource } from '../../hooks/useResource';
 import { useMissionsStore } from '../../store/missions.store';
 import { ActiveEvent } from './ActiveEvent';
+import { MissionExplanation } from './MissionExplanation';
 import { OptInSettings } from './OptInSettings';
 import { PastResults } from './PastResults';
 import { UpcomingEvents } from './UpcomingEvents';
 
-function listEvents({ events }: MissionOverview, status: MissionEvent['status']): MissionEvent[] {
-  return events.filter(event => event.status === status);
-}
-
 export function MissionsScreen(): ReactElement {
   const resource = useResource(useMissionsStore);
-  const nowMs = useNow(MINUTE_MS);
   return (
     <Screen title="Missions" onRefresh={resource.refresh}>
       <ResourceView resource={resource}>
-        {overview => (
-          <>
-            {listEvents(overview, 'active').map(event => (
-              <ActiveEvent key={event.id} event={event} isOptedIn={overview.missionOptIn} />
-            ))}
-            <OptInSettings overview={overview} />
-            <UpcomingEvents
-              events={listEvents(overview, 'upcoming')}
-              isOptedIn={overview.missionOptIn}
-              nowMs={nowMs}
-            />
-            <PastResults events={listEvents(overview, 'ended').reverse()} nowMs={nowMs} />
-          </>
-        )}
+        {overview => <Overview overview={overview} />}
       </ResourceView>
     </Screen>
+  );
+}
+
+function Overview({ overview }: { overview: MissionOverview }): ReactElement {
+  const { events, missionOptIn } = overview;
+  const nowMs = useNow(MINUTE_MS);
+  const activeEvents = events.filter(event => event.status === 'active');
+  const upcomingEvents = events.filter(event => event.status === 'upcoming');
+  const endedEvents = events.filter(event => event.status === 'ended').reverse();
+  return (
+    <>
+      {activeEvents.map(event => (
+        <ActiveEvent key={event.id} event={event} isOptedIn={missionOptIn} />
+      ))}
+      <OptInSettings overview={overview} />
+      <UpcomingEvents events={upcomingEvents} isOptedIn={missionOptIn} nowMs={nowMs} />
+      {endedEvents.length > 0 ? (
+        <PastResults events={endedEvents} nowMs={nowMs} />
+      ) : (
+        <MissionExplanation />
+      )}
+    </>
   );
 }

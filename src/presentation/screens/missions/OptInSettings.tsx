@@ -11,8 +11,6 @@ import { useIsOffline } from '../../store/connection.store';
 import { setMissionOptIn } from '../../store/missions.store';
 import { UnitList } from './UnitList';
 
-const EXPLANATION =
-  "During your electricity supplier's events, air conditioners that are on cool or heat a little less, then go back to your temperature.";
 const NO_UNITS_EXPLANATION =
   "Missions need an air conditioner of your own, added by its brand. Shared ones follow their owner's choice.";
 
@@ -22,10 +20,9 @@ export function OptInSettings({ overview }: { overview: MissionOverview }): Reac
   const [isOptedIn, setIsOptedIn] = useOptimisticValue(missionOptIn, setMissionOptIn);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasUnits = units.length > 0;
-  const optedInFootnote = hasUnits ? undefined : NO_UNITS_EXPLANATION;
   return (
     <>
-      <SettingsGroup footnote={isOptedIn ? optedInFootnote : EXPLANATION}>
+      <SettingsGroup footnote={hasUnits ? undefined : NO_UNITS_EXPLANATION}>
         <SwitchRow
           icon="eco"
           tone="success"

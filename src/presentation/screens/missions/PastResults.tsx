@@ -28,9 +28,8 @@ export function PastResults({
 }: {
   events: MissionEvent[];
   nowMs: number;
-}): ReactElement | null {
+}): ReactElement {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (events.length === 0) return null;
   return (
     <Section title="Past results" note={summarizeAchievements(events)}>
       {events.slice(0, visibleCount).map(event => (

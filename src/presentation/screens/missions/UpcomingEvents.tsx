@@ -4,7 +4,7 @@ import { formatEventPeriod, formatOffset } from '../../../domain/automation/miss
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/Switch';
+import { Switch } from '../../components/Switch';
 import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { useIsOffline } from '../../store/connection.store';
 import { setEventOptOut } from '../../store/missions.store';
@@ -32,7 +32,7 @@ export function UpcomingEvents({
             icon="event-available"
             tone="neutral"
             title="No upcoming events"
-            detail="They appear here when your supplier announces them."
+            detail="Your supplier's next event will appear here."
           />
         </Card>
       )}
@@ -58,15 +58,19 @@ function EventRow({
     );
   }
   return (
-    <SwitchRow
-      dense={false}
+    <ListRow
       icon={isOptedOut ? 'event-busy' : 'event'}
       tone={isOptedOut ? 'neutral' : 'primary'}
       title={title}
-      detail={isOptedOut ? `Opted out · ${offset}` : `Eases off by ${offset}`}
-      value={!isOptedOut}
-      disabled={isOffline}
-      onChange={isTakingPart => setIsOptedOut(!isTakingPart)}
+      detail={isOptedOut ? `Opted out · ${offset} offset` : `Eases off by ${offset}`}
+      control={
+        <Switch
+          label={`Take part: ${title}`}
+          value={!isOptedOut}
+          disabled={isOffline}
+          onChange={isTakingPart => setIsOptedOut(!isTakingPart)}
+        />
+      }
     />
   );
 }

@@ -10,7 +10,10 @@ import { formatCount } from '../../../domain/format-text';
 import { formatCountdown } from '../../../domain/format-time';
 import { HeroCard } from '../../components/HeroCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
+import { useIsOffline } from '../../store/connection.store';
+import { stopScene } from '../../store/scenes.store';
 
 interface RunSummaryProps {
   scene: Scene;
@@ -28,15 +31,25 @@ export function RunSummary({ scene, run, isStarting }: RunSummaryProps): ReactEl
     );
   }
   const step = findCurrentStep(run);
-  return step ? <RunProgress key={step.dueAt} run={run} step={step} /> : <RunResult run={run} />;
+  return step ? <RunProgress run={run} step={step} /> : <RunResult run={run} />;
 }
 
+/** Stop is here and never replaces Run, so that a late tap on it cannot start the scene again. */
 function RunProgress({ run, step }: { run: SceneRun; step: SceneRunStep }): ReactElement {
   const remainingMs = getRemainingDelayMs(step, useNow());
+  const isOffline = useIsOffline();
+  const [stopRun, isStopping] = useAsyncAction(() => stopScene(run.sceneId));
   return (
     <HeroCard
       caption={`Running · action ${run.steps.indexOf(step) + 1} of ${run.steps.length}`}
       figure={remainingMs > 0 ? `Next in ${formatCountdown(remainingMs)}` : 'Sending…'}
+      action={{
+        label: 'Stop',
+        icon: 'stop',
+        loading: isStopping || run.status === 'stopped',
+        disabled: isOffline,
+        onPress: stopRun,
+      }}
     />
   );
 }

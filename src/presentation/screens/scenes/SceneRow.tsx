@@ -11,7 +11,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ScenesStackParamList } from '../../navigation/params/scenes';
 import type { StackNavigation } from '../../navigation/types';
 import { useIsOffline } from '../../store/connection.store';
-import { runScene, stopScene, useRunPhase } from '../../store/scenes.store';
+import { runScene, useRunPhase } from '../../store/scenes.store';
 import { SCENE_ICON_PROPS } from './scene-icons';
 
 export const SceneRow = memo(function SceneRow({
@@ -29,8 +29,6 @@ export const SceneRow = memo(function SceneRow({
     navigation.navigate('SceneRun', { sceneId });
     return runScene(sceneId);
   });
-  const [stop, isStopping] = useAsyncAction(() => stopScene(sceneId));
-  const isRunning = phase === 'running';
   const hasActions = actions.length > 0;
 
   return (
@@ -43,12 +41,12 @@ export const SceneRow = memo(function SceneRow({
         control={
           hasActions && (
             <IconButton
-              icon={isRunning ? 'stop' : 'play-arrow'}
-              label={`${isRunning ? 'Stop' : 'Run'} ${name}`}
-              variant={isRunning ? 'filled' : 'tonal'}
-              loading={phase === 'starting' || isStopping}
+              icon="play-arrow"
+              label={`Run ${name}`}
+              variant="tonal"
+              loading={phase !== 'idle'}
               disabled={isOffline}
-              onPress={isRunning ? stop : run}
+              onPress={run}
             />
           )
         }

@@ -13,13 +13,7 @@ import { useRefreshOnFocus } from '../../hooks/useResource';
 import type { ScenesStackParamList } from '../../navigation/params/scenes';
 import type { ScreenProps } from '../../navigation/types';
 import { useIsOffline } from '../../store/connection.store';
-import {
-  runScene,
-  stopScene,
-  useRunPhase,
-  useScene,
-  useScenesStore,
-} from '../../store/scenes.store';
+import { runScene, useRunPhase, useScene, useScenesStore } from '../../store/scenes.store';
 import { ActionCard } from './ActionCard';
 import { RunSummary } from './RunSummary';
 
@@ -43,7 +37,6 @@ function SceneRunContent({ scene, onEdit }: { scene: Scene; onEdit: () => void }
   const refresh = useScenesStore(state => state.refresh);
   const phase = useRunPhase(scene);
   const [startRun] = useAsyncAction(() => runScene(scene.id));
-  const [stopRun, isStopping] = useAsyncAction(() => stopScene(scene.id));
   const isStarting = phase === 'starting';
   const run = isStarting ? null : getDisplayedRun(scene);
 
@@ -53,24 +46,13 @@ function SceneRunContent({ scene, onEdit }: { scene: Scene; onEdit: () => void }
       action={<IconButton icon="edit" label="Edit scene" disabled={isOffline} onPress={onEdit} />}
       onRefresh={refresh}
       footer={
-        phase === 'running' ? (
-          <Button
-            label="Stop"
-            icon="stop"
-            variant="outlined"
-            loading={isStopping}
-            disabled={isOffline}
-            onPress={stopRun}
-          />
-        ) : (
-          <Button
-            label="Run"
-            icon="play-arrow"
-            loading={isStarting}
-            disabled={isOffline}
-            onPress={startRun}
-          />
-        )
+        <Button
+          label="Run"
+          icon="play-arrow"
+          loading={isStarting}
+          disabled={isOffline || phase === 'running'}
+          onPress={startRun}
+        />
       }
     >
       <RunSummary scene={scene} run={run} isStarting={isStarting} />

@@ -33,22 +33,18 @@ export function DurationPicker({
         ))}
       </TileGrid>
       <Field label="Or choose your own">
-        <View style={styles.steppers}>
-          <Stepper
-            label="hours"
-            value={hours}
-            min={0}
-            max={23}
-            formatValue={value => `${value} h`}
-            onChange={setHours}
-          />
+        <View style={styles.stepperRow}>
+          <Text variant="strong">Hours</Text>
+          <Stepper label="hours" value={hours} min={0} max={23} onChange={setHours} />
+        </View>
+        <View style={styles.stepperRow}>
+          <Text variant="strong">Minutes</Text>
           <Stepper
             label="minutes"
             value={minutes}
             min={0}
             max={55}
             step={5}
-            formatValue={value => `${value} min`}
             onChange={setMinutes}
           />
         </View>
@@ -71,10 +67,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.infoTint,
   },
-  steppers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    gap: SPACING.sm,
-  },
+  stepperRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -5,43 +5,23 @@ import {
   describeDays,
   describeDisabledReason,
   formatRunTime,
-  getTarget,
 } from '../../../domain/automation/schedules';
-import { describeAction } from '../../../domain/describe';
-import { APPLIANCE_ICONS } from '../../components/appliance-icons';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InlineNotice } from '../../components/InlineNotice';
 import { LastRunLine } from '../../components/LastRunLine';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { useIsOffline } from '../../store/connection.store';
-import { useAppliance } from '../../store/homes.store';
-import { useTemperatureUnit } from '../../store/preferences.store';
-import { useScene } from '../../store/scenes.store';
 import { updateSchedule } from '../../store/schedules.store';
 import { createThemedStyles, SPACING, TOUCH_TARGET } from '../../theme';
-import { SCENE_ICON_PROPS } from '../scenes/scene-icons';
+import { TargetLine } from './TargetLine';
 
 interface ScheduleProps {
   schedule: Schedule;
   nowMs: number;
-}
-
-function useTargetSummary({ targetRef }: Schedule): Pick<ListRowProps, 'icon' | 'tone' | 'detail'> {
-  const target = getTarget(targetRef);
-  const action = target?.targetType === 'action' ? target.targetRef : undefined;
-  const scene = useScene(target?.targetType === 'scene' ? target.targetRef.sceneId : undefined);
-  const appliance = useAppliance(action?.applianceId ?? '');
-  const unit = useTemperatureUnit();
-  if (scene) return { ...SCENE_ICON_PROPS[scene.icon], detail: `Scene “${scene.name}”` };
-  if (!action || !appliance) return { icon: 'schedule' };
-  return {
-    icon: APPLIANCE_ICONS[appliance.type],
-    detail: `${appliance.name} · ${describeAction(action, appliance, unit)}`,
-  };
 }
 
 export function ScheduleCard({
@@ -52,7 +32,6 @@ export function ScheduleCard({
   const { id, name, timeLocal, days, timeZone, lastRunAt, lastResult } = schedule;
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const { icon, tone, detail } = useTargetSummary(schedule);
   const [isEnabled, setIsEnabled] = useOptimisticValue(schedule.enabled, enabled =>
     updateSchedule(id, { enabled }),
   );
@@ -60,37 +39,34 @@ export function ScheduleCard({
 
   return (
     <Card flush testID="schedule-card">
-      <ListRow
-        icon={icon}
-        tone={isEnabled ? tone : 'neutral'}
-        title={name}
-        onPress={onPress}
-        control={
-          <Switch
-            label={name}
-            value={isEnabled}
-            disabled={isOffline || disabledReason !== null}
-            onChange={setIsEnabled}
-          />
-        }
-      >
+      <Touchable onPress={onPress} style={styles.summary}>
         <View style={styles.timing}>
-          <Text variant="headline" color={isEnabled ? 'primary' : 'tertiary'}>
+          <Text variant="display" color={isEnabled ? 'text' : 'tertiary'}>
             {timeLocal}
           </Text>
           <Text variant="label" color="secondary">
             {describeDays(days)}
           </Text>
         </View>
-        {detail ? (
-          <Text variant="detail" color="secondary">
-            {detail}
-          </Text>
-        ) : null}
+        <Text variant="heading" color={isEnabled ? 'text' : 'secondary'}>
+          {name}
+        </Text>
+        <TargetLine targetRef={schedule.targetRef} />
         {lastRunAt && lastResult && (
-          <LastRunLine status={lastResult} text={formatRunTime(lastRunAt, timeZone, nowMs)} />
+          <LastRunLine
+            status={lastResult}
+            text={`Last run: ${formatRunTime(lastRunAt, timeZone, nowMs)}`}
+          />
         )}
-      </ListRow>
+      </Touchable>
+      <View style={styles.switch}>
+        <Switch
+          label={name}
+          value={isEnabled}
+          disabled={isOffline || disabledReason !== null}
+          onChange={setIsEnabled}
+        />
+      </View>
       {disabledReason ? (
         <View style={styles.notice}>
           <InlineNotice tone="warning" message={disabledReason} />
@@ -115,13 +91,18 @@ function NextRunRow({
     updateSchedule(id, { skipNext }),
   );
   const skipLabel = isSkipping ? 'Undo skip' : 'Skip next';
-  const prefix = schedule.skipNext ? 'Skipping one. Next' : 'Next';
+  const prefix = schedule.skipNext ? 'Skipping one run. Next' : 'Next';
   const nextRunText = nextRunAt
     ? `${prefix}: ${formatRunTime(nextRunAt, timeZone, nowMs)}`
     : 'Switching on…';
   return (
     <View style={styles.nextRun}>
-      <Text aria-live="polite" variant="label" color="secondary" style={styles.nextRunText}>
+      <Text
+        aria-live="polite"
+        variant="label"
+        color={isEnabled && schedule.skipNext ? 'warning' : 'secondary'}
+        style={styles.nextRunText}
+      >
         {isEnabled ? nextRunText : 'Switched off'}
       </Text>
       {isEnabled && nextRunAt && days.length > 0 && (
@@ -138,7 +119,16 @@ function NextRunRow({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  timing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  summary: { paddingHorizontal: SPACING.md, paddingTop: 10, paddingBottom: 12 },
+  // The padding keeps the line clear of the switch.
+  timing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+    paddingRight: 56,
+  },
+  switch: { position: 'absolute', top: SPACING.sm, right: 12 },
   notice: { padding: SPACING.sm, paddingTop: 0 },
   nextRun: {
     flexDirection: 'row',

@@ -37,7 +37,7 @@ export function TargetField({ value, error, onChange }: TargetFieldProps): React
   const action = value?.targetType === 'action' ? value.targetRef : undefined;
   const scene = useScene(value?.targetType === 'scene' ? value.targetRef.sceneId : undefined);
   const checkmark = <Icon name="check-circle" color="primary" />;
-  const alternativeTone = value ? 'neutral' : 'primary';
+  const hasNoScenes = scenes.data?.length === 0;
 
   function selectScene(sceneId: string): void {
     const name = scenes.data?.find(({ id }) => id === sceneId)?.name;
@@ -53,7 +53,7 @@ export function TargetField({ value, error, onChange }: TargetFieldProps): React
           <ListRow
             dense
             icon="settings-remote"
-            tone={alternativeTone}
+            tone={value ? 'neutral' : 'primary'}
             title={value ? 'A single action instead' : 'A single action'}
             onPress={() => setOpenSheet('action')}
           />
@@ -71,9 +71,10 @@ export function TargetField({ value, error, onChange }: TargetFieldProps): React
           <ListRow
             dense
             icon="auto-awesome"
-            tone={alternativeTone}
+            tone={value || hasNoScenes ? 'neutral' : 'primary'}
             title={action ? 'A scene instead' : 'A scene'}
-            onPress={() => setOpenSheet('scene')}
+            detail={hasNoScenes ? 'Add one on the Scenes tab first.' : undefined}
+            onPress={hasNoScenes ? undefined : () => setOpenSheet('scene')}
           />
         )}
       </SettingsGroup>
@@ -91,7 +92,6 @@ export function TargetField({ value, error, onChange }: TargetFieldProps): React
         visible={openSheet === 'scene'}
         title="Choose a scene"
         options={scenes.data?.map(createSceneOption) ?? null}
-        emptyMessage={scenes.data?.length ? undefined : 'Add a scene on the Scenes tab first.'}
         error={scenes.error}
         onRetry={() => void scenes.refresh()}
         selected={scene?.id}
