@@ -1,4 +1,4 @@
-import { LIMITS, routes } from '@hearthbeam/contract';
+import { LIMITS } from '@hearthbeam/contract';
 import { beforeEach, expect, test } from 'vitest';
 import {
   createSetAction,
