@@ -6,9 +6,9 @@ export function convertTemperature(tempC: number, unit: TemperatureUnit): number
   return unit === 'F' ? convertToFahrenheit(tempC) : tempC;
 }
 
-/** "24 °C" or "75 °F". */
+/** "24 °C" or "75 °F", with a no-break space. */
 export function formatTemperature(tempC: number, unit: TemperatureUnit): string {
-  return `${convertTemperature(tempC, unit)} °${unit}`;
+  return `${convertTemperature(tempC, unit)}\u00a0°${unit}`;
 }
 
 /** "1 hub" or "2 hubs". */
@@ -35,6 +35,6 @@ export function normalizeSearchText(text: string): string {
 
 /** The matcher tests whether normalized text contains every word of `query`, in any order. */
 export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const words = query.split(/[\s,()]+/).map(normalizeSearchText);
+  const words = query.split(/[\s,()/]+/).map(normalizeSearchText);
   return normalizedText => words.every(word => normalizedText.includes(word));
 }

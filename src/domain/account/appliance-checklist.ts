@@ -5,7 +5,7 @@ export type ChecklistAppliance = Pick<Appliance, 'id' | 'name' | 'room' | 'type'
 
 /** A checkbox that stands for all of `applianceIds`. */
 export type ChecklistRow = { key: string; label: string; applianceIds: string[] } & (
-  { kind: 'group' } | { kind: 'appliance'; type: ApplianceType }
+  { kind: 'all' | 'room' } | { kind: 'appliance'; type: ApplianceType }
 );
 
 /** Lists the appliances that match `query` under their rooms, after a row for all of the rooms. */
@@ -19,15 +19,19 @@ export function buildChecklistRows(
   for (const appliance of matches) matchesByRoom.get(appliance.room)?.push(appliance);
 
   const rows = [...matchesByRoom].flatMap(([room, roomAppliances]) => [
-    createGroupRow(`room/${room}`, room, roomAppliances),
+    createGroupRow('room', room, roomAppliances),
     ...roomAppliances.map(createApplianceRow),
   ]);
   const allLabel = matches.length === appliances.length ? 'All appliances' : 'All matches';
   return matchesByRoom.size > 1 ? [createGroupRow('all', allLabel, matches), ...rows] : rows;
 }
 
-function createGroupRow(key: string, label: string, items: ChecklistAppliance[]): ChecklistRow {
-  return { kind: 'group', key, label, applianceIds: items.map(({ id }) => id) };
+function createGroupRow(
+  kind: 'all' | 'room',
+  label: string,
+  items: ChecklistAppliance[],
+): ChecklistRow {
+  return { kind, key: `${kind}/${label}`, label, applianceIds: items.map(({ id }) => id) };
 }
 
 function createApplianceRow({ id, name, type }: ChecklistAppliance): ChecklistRow {

@@ -48,7 +48,9 @@ function createOption(timeZone: string, nowMs: number): TimeZoneOption {
     label: timeZone.replace(/^.*\//, '').replaceAll('_', ' '),
     detail: [country, time.format('[UTC]Z').replace('-', '−')].filter(Boolean).join(' · '),
     offsetMinutes: time.utcOffset(),
-    keywords: [country, countryCode, ...aliases, ...abbreviations].map(normalizeSearchText),
+    keywords: [country, countryCode, ...aliases, ...abbreviations]
+      .filter(Boolean)
+      .map(normalizeSearchText),
     searchText: [timeZone, country, comments, ...aliases].map(normalizeSearchText).join(' '),
   };
 }
@@ -88,8 +90,8 @@ export function searchTimeZones(
   const isMatch = createSearchMatcher(query);
   return [
     ...new Set([
-      ...options.filter(zone => normalizeSearchText(zone.label).startsWith(searchText)),
       ...options.filter(zone => zone.keywords.includes(searchText)),
+      ...options.filter(zone => normalizeSearchText(zone.label).startsWith(searchText)),
       ...options.filter(zone => isMatch(zone.searchText)),
     ]),
   ];

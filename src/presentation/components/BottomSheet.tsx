@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -30,7 +31,7 @@ export interface BottomSheetProps {
 
 /** `children` are mounted only while the sheet is open, and outside the screen's React context. */
 export function BottomSheet({
-  visible,
+  visible: isOpen,
   title,
   onClose,
   footer,
@@ -38,6 +39,8 @@ export function BottomSheet({
   scrollable = true,
   children,
 }: BottomSheetProps): ReactElement {
+  // A tapped notification can open another screen, which the sheet would otherwise cover.
+  const visible = useIsFocused() && isOpen;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);

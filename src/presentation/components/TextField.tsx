@@ -6,6 +6,13 @@ import { createThemedStyles, RADIUS, SPACING, useColors } from '../theme';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
 
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'send',
+} as const;
+
 interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
   'label' | 'value' | 'onChangeText' | 'error' | 'ref'

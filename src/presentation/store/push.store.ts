@@ -4,6 +4,7 @@ import { liveEvents, resyncEvents } from './app-events';
 import { createUserStore } from './create-user-store';
 import { getDeviceServices } from './device-services';
 import { updatePreferences } from './preferences.store';
+import { useSessionStore } from './session.store';
 
 interface PushState {
   /** The system's notification permission when it was last checked. */
@@ -73,7 +74,9 @@ async function postSystemNotification(notice: Notice): Promise<boolean> {
 
 async function presentNotice(notice: Notice): Promise<void> {
   const isDisplayed = await postSystemNotification(notice).catch(() => false);
-  if (!isDisplayed) usePushStore.setState({ bannerNotice: notice });
+  // The session can end while the system answers, and the next user must not see this notice.
+  const isSignedIn = useSessionStore.getState().status === 'signedIn';
+  if (!isDisplayed && isSignedIn) usePushStore.setState({ bannerNotice: notice });
 }
 
 liveEvents.subscribe(events => {

@@ -1,6 +1,10 @@
 import { MINUTE_MS, type Share } from '@hearthbeam/contract';
 import type { ReactElement } from 'react';
-import { formatApplianceNames, formatExpiry } from '../../../domain/account/shares';
+import {
+  formatApplianceNames,
+  formatExpiry,
+  listSharedAppliances,
+} from '../../../domain/account/shares';
 import { Button } from '../../components/Button';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { StatusChip } from '../../components/StatusChip';
@@ -13,14 +17,15 @@ import { acceptInvitation, declineInvitation, useInvitationCount } from '../../s
 import { ShareCard } from '../share/ShareCard';
 
 export function InvitationCard({ share }: { share: Share }): ReactElement {
-  const { id, ownerName, ownerEmail, applianceNames, expiresAt } = share;
+  const { id, ownerName, ownerEmail, expiresAt } = share;
+  const appliances = listSharedAppliances([share]);
   const isOffline = useIsOffline();
   const nowMs = useNow(MINUTE_MS);
   const isLastInvitation = useInvitationCount() === 1;
   const closeScreen = useCloseScreen();
   const [accept, isAccepting] = useAsyncAction(async () => {
     await acceptInvitation(id);
-    const message = `You can now control ${formatApplianceNames(applianceNames)}.`;
+    const message = `You can now control ${formatApplianceNames(appliances)}.`;
     if (isLastInvitation) closeScreen(message);
     else showSnackbar(message);
   });
@@ -29,7 +34,7 @@ export function InvitationCard({ share }: { share: Share }): ReactElement {
     <ShareCard
       title={`${ownerName} invited you`}
       subtitle={ownerEmail}
-      applianceNames={applianceNames}
+      appliances={appliances}
       status={<StatusChip label={formatExpiry(expiresAt, nowMs)} />}
     >
       <ConfirmButton

@@ -1,6 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { NoticeLink } from '@hearthbeam/contract';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { getDeviceServices } from '../../store/device-services';
+import { markTappedNoticeRead } from '../../store/notices.store';
 import { startPushSync, usePushStore } from '../../store/push.store';
 import { NoticeBanner } from './NoticeBanner';
 import { useNoticeNavigation } from './useNoticeNavigation';
@@ -10,9 +12,21 @@ import { usePermissionOffer } from './usePermissionOffer';
 export function NoticeHost(): ReactElement | null {
   const { openLink, openNotice } = useNoticeNavigation();
   const notice = usePushStore(state => state.bannerNotice);
+  // The launch tap is emitted while the navigators mount, when they would overwrite a navigation
+  // with their initial state. Passing it through state defers it to the next commit.
+  const [tap, setTap] = useState<{ link: NoticeLink } | null>(null);
+  const handleTap = useEffectEvent((link: NoticeLink) => {
+    openLink(link);
+    void markTappedNoticeRead(link);
+  });
+
   useEffect(() => startPushSync(), []);
-  useEffect(() => getDeviceServices().push.subscribeToTaps(openLink), [openLink]);
+  useEffect(() => getDeviceServices().push.subscribeToTaps(link => setTap({ link })), []);
+  useEffect(() => {
+    if (tap) handleTap(tap.link);
+  }, [tap]);
   usePermissionOffer();
+
   // The portal mounts with the notice, which stacks it above any open sheet.
   return (
     notice && (

@@ -1,6 +1,5 @@
 import type { Notice, NoticeLink } from '@hearthbeam/contract';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import { useMemo } from 'react';
 import type { TabParamList } from '../../navigation/types';
 import { markNoticesRead } from '../../store/notices.store';
 
@@ -24,14 +23,12 @@ interface NoticeNavigation {
 
 export function useNoticeNavigation(): NoticeNavigation {
   const navigation = useNavigation();
-  return useMemo(() => {
-    function openLink(link: NoticeLink): void {
-      navigation.navigate('Main', createDestination(link));
-    }
-    function openNotice({ id, link, read }: Notice): void {
-      if (!read) markNoticesRead([id]);
-      openLink(link);
-    }
-    return { openLink, openNotice };
-  }, [navigation]);
+  function openLink(link: NoticeLink): void {
+    navigation.navigate('Main', createDestination(link));
+  }
+  function openNotice({ id, link, read }: Notice): void {
+    if (!read) markNoticesRead([id]);
+    openLink(link);
+  }
+  return { openLink, openNotice };
 }

@@ -12,10 +12,7 @@ import { CheckRow } from '../../components/CheckRow';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { createThemedStyles, SPACING } from '../../theme';
-
-const ROW_HEIGHT = 56;
-/** Half a row shows that the list scrolls. */
-const MAX_VISIBLE_ROW_COUNT = 9.5;
+import { getSheetListStyle, MAX_VISIBLE_ROW_COUNT } from './sheet-list';
 
 interface ApplianceChecklistProps {
   appliances: readonly ChecklistAppliance[];
@@ -38,7 +35,7 @@ export function ApplianceChecklist({
     const selectedCount = row.applianceIds.filter(id => selectedIds.has(id)).length;
     const isComplete = selectedCount === row.applianceIds.length;
     return (
-      <View style={row.kind === 'group' && styles.group}>
+      <View style={row.kind === 'room' && styles.room}>
         <CheckRow
           title={row.label}
           icon={row.kind === 'appliance' ? APPLIANCE_ICONS[row.type] : undefined}
@@ -49,9 +46,8 @@ export function ApplianceChecklist({
     );
   }
 
-  const height = Math.min(initialRowCount, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT;
   return (
-    <View style={[styles.container, { height }]}>
+    <View style={getSheetListStyle(initialRowCount)}>
       {initialRowCount > MAX_VISIBLE_ROW_COUNT && (
         <SearchField label="Search by name or room" value={query} onChange={setQuery} />
       )}
@@ -73,7 +69,6 @@ export function ApplianceChecklist({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { flexShrink: 1 },
-  group: { backgroundColor: colors.background },
+  room: { backgroundColor: colors.primaryTint },
   message: { padding: SPACING.md },
 }));

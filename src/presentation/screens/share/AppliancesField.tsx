@@ -17,13 +17,13 @@ export function AppliancesField({ control, appliances }: AppliancesFieldProps): 
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({ control, name: 'applianceIds' });
   const selectedIds = new Set(field.value);
-  const selectedNames = appliances.filter(({ id }) => selectedIds.has(id)).map(({ name }) => name);
+  const selectedAppliances = appliances.filter(({ id }) => selectedIds.has(id));
   return (
     <>
       <SelectField
         label="Appliances"
         placeholder="Choose what to share"
-        value={formatApplianceNames(selectedNames)}
+        value={formatApplianceNames(selectedAppliances)}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
@@ -35,7 +35,7 @@ export function AppliancesField({ control, appliances }: AppliancesFieldProps): 
         footer={
           <>
             <Text variant="label" color="secondary" centered>
-              {selectedNames.length} of {appliances.length} selected
+              {selectedAppliances.length} of {appliances.length} selected
             </Text>
             <Button label="Done" onPress={() => setIsOpen(false)} />
           </>

@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { FormError } from '../../components/FormError';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { EMAIL_INPUT_PROPS, TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOffline } from '../../store/connection.store';
@@ -52,10 +52,7 @@ export function InviteForm({ appliances, initialApplianceId }: InviteFormProps):
           name="memberEmail"
           label="Member's e-mail address"
           hint={`The invitation lasts ${INVITATION_LIFETIME_DAYS} days.`}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="send"
+          {...EMAIL_INPUT_PROPS}
           onSubmitEditing={submit}
         />
         <FormError control={form.control} />

@@ -12,19 +12,18 @@ function ApplianceCountChip({ count }: { count: number }): ReactElement {
 
 /** Someone who controls appliances of the user's. */
 export function MemberCard({ membership }: { membership: Membership }): ReactElement {
-  const { memberEmail, shareIds } = membership;
-  const names = [...membership.applianceNamesById.values()];
+  const { memberEmail, shareIds, appliances } = membership;
   return (
     <ShareCard
       title={memberEmail}
-      applianceNames={names}
-      status={<ApplianceCountChip count={names.length} />}
+      appliances={appliances}
+      status={<ApplianceCountChip count={appliances.length} />}
     >
       <ConfirmButton
         label="Revoke"
         accessibilityLabel={`Revoke access for ${memberEmail}`}
         question="Revoke access?"
-        consequence={`${memberEmail} will lose access to ${formatApplianceNames(names)}. Their schedules that need it will be switched off.`}
+        consequence={`${memberEmail} will lose access to ${formatApplianceNames(appliances)}. Their schedules that rely on this access will be switched off.`}
         successMessage={`${memberEmail} no longer has access.`}
         onConfirm={() => endShares(shareIds)}
       />
@@ -34,20 +33,19 @@ export function MemberCard({ membership }: { membership: Membership }): ReactEle
 
 /** Someone whose appliances the user controls. */
 export function OwnerCard({ membership }: { membership: Membership }): ReactElement {
-  const { ownerName, ownerEmail, shareIds } = membership;
-  const names = [...membership.applianceNamesById.values()];
+  const { ownerName, ownerEmail, shareIds, appliances } = membership;
   return (
     <ShareCard
       title={ownerName}
       subtitle={ownerEmail}
-      applianceNames={names}
-      status={<ApplianceCountChip count={names.length} />}
+      appliances={appliances}
+      status={<ApplianceCountChip count={appliances.length} />}
     >
       <ConfirmButton
         label="Leave"
         accessibilityLabel={`Leave ${ownerName}'s home`}
         question={`Leave ${ownerName}'s home?`}
-        consequence={`You will lose access to ${formatApplianceNames(names)} until you're invited again. Your schedules that need it will be switched off.`}
+        consequence={`You will lose access to ${formatApplianceNames(appliances)} until you're invited again. Your schedules that rely on this access will be switched off.`}
         successMessage={`You left ${ownerName}'s home.`}
         onConfirm={() => endShares(shareIds)}
       />

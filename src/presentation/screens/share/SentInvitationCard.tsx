@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Share } from '@hearthbeam/contract';
 import type { ReactElement } from 'react';
-import { formatExpiry } from '../../../domain/account/shares';
+import { formatExpiry, listSharedAppliances } from '../../../domain/account/shares';
 import { Button } from '../../components/Button';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { StatusChip } from '../../components/StatusChip';
@@ -13,7 +13,7 @@ import { ShareCard } from './ShareCard';
 
 /** An invitation of the user's that is pending, declined or expired. */
 export function SentInvitationCard({ share }: { share: Share }): ReactElement {
-  const { id, applianceIds, applianceNames, memberEmail, status, expiresAt } = share;
+  const { id, applianceIds, memberEmail, status, expiresAt } = share;
   const isOffline = useIsOffline();
   const nowMs = useNow(MINUTE_MS);
   const isPending = status === 'pending';
@@ -28,7 +28,7 @@ export function SentInvitationCard({ share }: { share: Share }): ReactElement {
   return (
     <ShareCard
       title={memberEmail}
-      applianceNames={applianceNames}
+      appliances={listSharedAppliances([share])}
       status={
         isPending ? (
           <StatusChip tone="warning" label={formatExpiry(expiresAt, nowMs)} />

@@ -1,20 +1,23 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatApplianceNames, MAX_LISTED_NAME_COUNT } from '../../../domain/account/shares';
-import { formatCount } from '../../../domain/format-text';
+import {
+  formatApplianceNames,
+  MAX_LISTED_NAME_COUNT,
+  type SharedAppliance,
+} from '../../../domain/account/shares';
 import { Avatar } from '../../components/Avatar';
-import { BottomSheet } from '../../components/BottomSheet';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, SPACING } from '../../theme';
+import { SharedAppliancesSheet } from './SharedAppliancesSheet';
 
 interface ShareCardProps {
   /** The other person's name or address. */
   title: string;
   subtitle?: string;
-  applianceNames: string[];
+  appliances: readonly SharedAppliance[];
   /** A status chip at the start of the footer. */
   status: ReactNode;
   /** The footer's buttons. */
@@ -25,7 +28,7 @@ interface ShareCardProps {
 export function ShareCard({
   title,
   subtitle,
-  applianceNames,
+  appliances,
   status,
   children,
 }: ShareCardProps): ReactElement {
@@ -41,13 +44,13 @@ export function ShareCard({
             {subtitle}
           </Text>
         ) : null}
-        <Text color="secondary">{formatApplianceNames(applianceNames)}</Text>
+        <Text color="secondary">{formatApplianceNames(appliances)}</Text>
       </View>
     </>
   );
   return (
     <Card flush testID="share-card">
-      {applianceNames.length > MAX_LISTED_NAME_COUNT ? (
+      {appliances.length > MAX_LISTED_NAME_COUNT ? (
         <Touchable
           accessibilityHint="Lists every appliance"
           onPress={() => setIsListOpen(true)}
@@ -66,13 +69,7 @@ export function ShareCard({
         <View style={styles.buttons}>{children}</View>
       </View>
       {isListOpen && (
-        <BottomSheet
-          visible
-          title={formatCount(applianceNames.length, 'appliance')}
-          onClose={() => setIsListOpen(false)}
-        >
-          <Text style={styles.names}>{applianceNames.join('\n')}</Text>
-        </BottomSheet>
+        <SharedAppliancesSheet appliances={appliances} onClose={() => setIsListOpen(false)} />
       )}
     </Card>
   );
@@ -93,5 +90,4 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
   },
   buttons: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.xs },
-  names: { lineHeight: 32 },
 }));

@@ -7,7 +7,7 @@ import { ApiError } from '../../../domain/api-error';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { EMAIL_INPUT_PROPS, TextField } from '../../components/TextField';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { getDeviceServices } from '../../store/device-services';
@@ -47,11 +47,8 @@ export function EmailStep({ initialEmail, isOffline, onCodeSent }: EmailStepProp
         control={form.control}
         name="email"
         label="E-mail address"
-        inputMode="email"
+        {...EMAIL_INPUT_PROPS}
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
         onSubmitEditing={sendCode}
       />
       <FormError control={form.control} />
