@@ -21,7 +21,7 @@ test('a hub that is renamed, moved, put on new Wi-Fi and restarted keeps its app
   await getRow(page, 'Change Wi-Fi').click();
   await hub.enterPairingMode();
   await provisionHub(page, hub);
-  await expectHeading(page, 'Wi-Fi changed');
+  await expectHeading(page, 'Back online');
   expect(hub.status).toBe('online');
   await getButton(page, 'Done').click();
 

@@ -28,8 +28,8 @@ export function HubWifiScreen({
           <PromptCard
             icon="check"
             tone="success"
-            title="Wi-Fi changed"
-            message={`${hub.name} is online again, with everything as you left it.`}
+            title="Back online"
+            message={`${hub.name} is connected, with everything as you left it.`}
           />
         </FlowScreen>
       )}
