@@ -41,6 +41,7 @@ export function buildAccessCondition(userId: string): string {
   return `(appliances.owner_id = ${userId} or exists (
     select from appliance_members
     where appliance_members.appliance_id = appliances.id and appliance_members.user_id = ${userId}
+    offset 0
   ))`;
 }
 

@@ -2,7 +2,11 @@ import { COMMAND_ERRORS } from '@hearthbeam/contract';
 import pg from 'pg';
 import { buildAccessCondition, COMMAND_COLUMNS, SNAPSHOT_COLUMNS } from './rows';
 
-/** The statements that every command passes through. Each handles a whole batch. */
+/**
+ * The statements that every command passes through. Each handles a whole batch. `offset 0` keeps an
+ * `exists` as one index lookup per row: statistics rarely show a pending command, so the planner
+ * would otherwise scan all of them, which is quadratic in a burst.
+ */
 export interface Statement {
   name: string;
   text: string;
@@ -26,7 +30,7 @@ export const INSERT_COMMANDS: Statement = {
           when hubs.replica_id = $3
             and row_number() over (partition by hubs.id order by request.ordinality) = 1
             and not exists (
-              select from commands where hub_id = hubs.id and status in ('queued', 'sent')
+              select from commands where hub_id = hubs.id and status in ('queued', 'sent') offset 0
             ) then 'sent'
           else 'queued'
         end as status
@@ -39,7 +43,8 @@ export const INSERT_COMMANDS: Statement = {
       join hubs on hubs.id = appliances.hub_id
       where ${buildAccessCondition('request."userId"')}
         and not exists (
-          select from commands where user_id = request."userId" and client_id = request."clientId"
+          select from commands
+          where user_id = request."userId" and client_id = request."clientId" offset 0
         )
     ), inserted as (
       insert into commands (
@@ -80,7 +85,7 @@ export const CLAIM_COMMANDS: Statement = {
       ) as oldest
       where hubs.id = any($1) and hubs.replica_id = $3
         and greatest(oldest.created_at, hubs.last_dequeued_at) > $4
-        and not exists (select from commands where hub_id = hubs.id and status = 'sent')
+        and not exists (select from commands where hub_id = hubs.id and status = 'sent' offset 0)
     ), dequeued as (
       update hubs set last_dequeued_at = $2
       where id = any(array(

@@ -71,9 +71,12 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
     events.emit('frameSent', hub, frame);
   }
 
-  function registerIfReady(connection: HubConnection): void {
+  function reportPresence(connection: HubConnection): void {
     if (!connection.isReady) return;
-    connections.set(connection.login.hubId, connection);
+    const { hubId } = connection.login;
+    if (getConnection(hubId) === connection)
+      return presence.storeLater(connection, connections.size);
+    connections.set(hubId, connection);
     presence.store(connection);
   }
 
@@ -96,7 +99,7 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
       const beat = parseMessage(hubBeatSchema, payload);
       if (!beat) return;
       connection.lastBeat = { ...beat, receivedAt: clock.now() };
-      registerIfReady(connection);
+      reportPresence(connection);
     }
   }
 
@@ -107,7 +110,7 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
     },
     onSubscribe(connection) {
       connection.isSubscribed = true;
-      registerIfReady(connection);
+      reportPresence(connection);
     },
     onMessage: receiveMessage,
     onClose: closeConnection,

@@ -7,6 +7,8 @@ import type { HubConnection } from './hub-connection';
 
 /** After an outage of the server or the database, hubs get this long to report before any is offline. */
 const RECOVERY_GRACE_MS = 30 * SECOND_MS;
+const HEARTBEAT_DELAY_MS_PER_HUB = 0.25;
+const MAX_HEARTBEAT_DELAY_MS = 500;
 
 interface StatusChange {
   hubId: string;
@@ -27,6 +29,8 @@ interface Presence {
    * superseded or revoked, in which case it is closed.
    */
   store(connection: HubConnection): void;
+  /** Stores a routine heartbeat. The more hubs are connected, the longer it waits to share a write. */
+  storeLater(connection: HubConnection, connectionCount: number): void;
   /** Resolves when every write requested so far has ended. */
   flush(): Promise<void>;
 }
@@ -38,6 +42,7 @@ export function startPresence(
   onStored: (connection: HubConnection) => void,
 ): Presence {
   const unstoredConnections = new Set<HubConnection>();
+  let delayTimer: NodeJS.Timeout | undefined;
   let lastWrite = Promise.resolve();
   let recoveredAt = clock.now();
 
@@ -93,6 +98,17 @@ export function startPresence(
     else connection.close();
   }
 
+  function store(connection: HubConnection): void {
+    lastWrite = storePresence(connection);
+  }
+
+  function flush(): Promise<void> {
+    clearTimeout(delayTimer);
+    delayTimer = undefined;
+    unstoredConnections.forEach(store);
+    return lastWrite;
+  }
+
   async function markSilentHubsOffline(): Promise<void> {
     const now = clock.now();
     if (!bus.isConnected || now < addMilliseconds(recoveredAt, RECOVERY_GRACE_MS)) return;
@@ -113,14 +129,20 @@ export function startPresence(
     recoveredAt = clock.now();
   });
   tasks.add('hub-presence', async () => {
-    await Promise.all([...unstoredConnections].map(storePresence));
+    await flush();
     await markSilentHubsOffline();
   });
 
   return {
-    store(connection) {
-      lastWrite = storePresence(connection);
+    store,
+    storeLater(connection, connectionCount) {
+      unstoredConnections.add(connection);
+      const delayMs = Math.min(
+        connectionCount * HEARTBEAT_DELAY_MS_PER_HUB,
+        MAX_HEARTBEAT_DELAY_MS,
+      );
+      delayTimer ??= setTimeout(() => void flush(), delayMs);
     },
-    flush: () => lastWrite,
+    flush,
   };
 }
