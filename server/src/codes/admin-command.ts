@@ -12,7 +12,7 @@ export function createCodesCommand(
     .argument('<paths...>', '.ir files, or directories to search for them')
     .addOption(
       new Option('--type <type>', 'appliance type of every file (default: inferred)').choices(
-        APPLIANCE_TYPES,
+        APPLIANCE_TYPES.filter(type => type !== 'other'),
       ),
     )
     .option('--brand <name>', 'brand of every file (default: inferred)')

@@ -58,6 +58,18 @@ describe("an air conditioner's remote", () => {
     expect(hub.transmissions).toEqual([]);
   });
 
+  test('with a toggling power key switches the card on, then off', async () => {
+    const ac = await owner.addAppliance(hub, { brand: 'Airwell' });
+    const togglePress = renderAcPress(ac, { power: false });
+    hub.hear(togglePress);
+    await environment.advanceClock(2 * SECOND_MS);
+    await hearPress(togglePress);
+    expect(await listHeardCommands(ac)).toMatchObject([
+      { params: { power: false } },
+      { params: { power: true } },
+    ]);
+  });
+
   test('pressed twice in quick succession leaves the last temperature', async () => {
     const ac = await owner.addAppliance(hub);
     await hearPress([

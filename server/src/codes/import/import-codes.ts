@@ -45,6 +45,13 @@ async function importFile(
   if (!remote) return 'failed';
 
   const { type, brand, codeSet, unreadableSignals } = remote;
+  // The app offers no code sets for this type: it goes straight to Learn.
+  if (type === 'other') {
+    printLine(
+      `${filePath}: skipped: not recognized as an ac, fan, tv, speaker or light; pass --type`,
+    );
+    return 'skipped';
+  }
   for (const { name, lineNumber } of unreadableSignals) {
     printLine(`${filePath}:${lineNumber}: left out ${JSON.stringify(name)}: unknown protocol`);
   }

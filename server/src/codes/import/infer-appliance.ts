@@ -11,11 +11,11 @@ import {
 const TYPE_KEYWORDS: [ApplianceType, string][] = [
   [
     'other',
-    'projector|(cable|tv|set top) box|streaming device|tv tuner|(dvd|cd) player|blu ray|vcr|camera|heater',
+    '(cable|tv|set top) box|streaming device|tv tuner|(dvd|cd) player|blu ray|vcr|camera|heater',
   ],
   ['ac', 'ac(?![0-9])|air conditioner'],
   ['speaker', 'speaker|sound ?bar|(audio and video |av )?receiver|amplifier|hi ?fi'],
-  ['tv', '(hd)?tv|television'],
+  ['tv', '(hd)?tv|television|projector'],
   ['fan', 'fan'],
   ['light', '(led )?light(ing)?|lamp'],
 ];
