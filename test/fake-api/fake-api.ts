@@ -10,7 +10,7 @@ import { captureSignal } from './routes/codes';
 import { FakeState, type FakeClock } from './state';
 
 export interface HubConditions {
-  /** Setting a hub online also completes its pairing. */
+  /** `online` records a heartbeat, which also completes a pairing. */
   status?: 'online' | 'offline';
   /** Counted on the injected clock. An ack that is due after the ack timeout is dropped. */
   ackDelayMs?: number;
