@@ -7,10 +7,10 @@ import {
   enterText,
   expectText,
   finishTransitions,
-  getButton,
   openTab,
   pressButton,
   pressControl,
+  TAB_ROLE,
 } from './support/interactions';
 
 /** How often the app reloads while its socket is disconnected. */
@@ -130,7 +130,7 @@ describe('missions', () => {
     await act(async () => app.device.tapNotification('missions'));
     await finishTransitions();
 
-    expect(getButton('Missions')).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Missions' })).toBeSelected();
   });
 
   test('without notification permission, a notice appears as a banner', async () => {

@@ -67,7 +67,7 @@ describe('hubs', () => {
     app.api.setHubConditions(hub.id, { status: 'online' });
     await advanceTime(2 * SECOND_MS);
 
-    expectText('Wi-Fi changed');
+    expectText('Back online');
   });
 });
 

@@ -1,4 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+/** The role that React Navigation gives a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TRANSITION_STEP_MS = 100;
 const TRANSITION_STEP_COUNT = 4;
@@ -36,9 +40,8 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
-/** React Navigation gives tabs the button role on iOS, which is the platform under Jest. */
 export function openTab(name: string) {
-  return pressButton(name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function enterText(label: string | RegExp, text: string) {
