@@ -11,6 +11,7 @@ import {
 } from '@hearthbeam/contract';
 import { formatList, formatTemperature, type TemperatureUnit } from './format-text';
 import { getFanSpeedLabel, getLevelLabel, KEY_LABELS, MODE_LABELS } from './labels';
+import { getEffectiveFanSpeed } from './shared-actions';
 
 /** "On · Cool · 24 °C", "On · Speed 2" or "Off". */
 export function describeState(
@@ -45,19 +46,25 @@ function describeSettings(
   appliance: Appliance | undefined,
   unit: TemperatureUnit,
   verb: 'Turn' | 'Turned',
+  resultMode = params.mode,
 ): string {
-  const { power, mode, setTempC, fanSpeed, swing, level } = params;
-  const fanSpeeds = appliance?.capabilities.ac?.fanSpeeds;
+  const { power, mode, setTempC, swing, level } = params;
+  const ac = appliance?.capabilities.ac;
+  const fanSpeed =
+    ac && params.fanSpeed !== undefined
+      ? getEffectiveFanSpeed(ac, resultMode, params.fanSpeed)
+      : params.fanSpeed;
   const text = [
     power !== undefined && `${verb} ${power ? 'on' : 'off'}`,
     mode === 'fan' ? 'fan only' : mode,
     setTempC !== undefined && formatTemperature(setTempC, unit),
-    fanSpeed !== undefined && `fan ${getFanSpeedLabel(fanSpeed, fanSpeeds).toLowerCase()}`,
+    fanSpeed !== undefined && `fan ${getFanSpeedLabel(fanSpeed, ac?.fanSpeeds).toLowerCase()}`,
     swing !== undefined && `swing ${swing ? 'on' : 'off'}`,
     level !== undefined && `${getLevelLabel(appliance?.type).toLowerCase()} ${level}`,
   ]
     .filter(Boolean)
     .join(', ');
+  if (!text && params.fanSpeed !== undefined) return 'Fan speed saved for other modes';
   return power === undefined ? `Set to ${text}` : text;
 }
 
@@ -94,7 +101,7 @@ export function describeCommand(
     const params = { ...command.params };
     if (params.setTempC !== undefined) params.setTempC = resultState.setTempC ?? params.setTempC;
     if (params.level !== undefined) params.level = resultState.level ?? params.level;
-    return describeSettings(params, appliance, unit, 'Turned');
+    return describeSettings(params, appliance, unit, 'Turned', resultState.mode ?? undefined);
   }
   const text = describeAction(command, appliance, unit);
   return command.action === 'mission' && resultState?.setTempC

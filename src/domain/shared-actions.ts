@@ -51,6 +51,21 @@ export interface SharedActions {
   learnedKeys: LearnedKey[];
 }
 
+/** Without a `mode`, every speed: the unit's mode when the action runs is not known yet. */
+export function listFanSpeeds(ac: AcCapabilities, mode: AcMode | null | undefined): number[] {
+  return (mode && ac.modeFanSpeeds[mode]) ?? ac.fanSpeeds;
+}
+
+/** The speed that a frame in `mode` carries for the stored `fanSpeed`, if it carries any. */
+export function getEffectiveFanSpeed(
+  ac: AcCapabilities,
+  mode: AcMode | null | undefined,
+  fanSpeed: number | null,
+): number | undefined {
+  const fanSpeeds = listFanSpeeds(ac, mode);
+  return fanSpeeds.find(speed => speed === fanSpeed) ?? fanSpeeds[0];
+}
+
 function intersectAcCapabilities(first: AcCapabilities, second: AcCapabilities): AcCapabilities {
   const modes: AcCapabilities['modes'] = {};
   for (const mode of AC_MODES) {
@@ -60,12 +75,18 @@ function intersectAcCapabilities(first: AcCapabilities, second: AcCapabilities):
   }
   // A manual speed's number means the same only on models with the same speeds.
   const hasSameSpeeds = first.fanSpeeds.join() === second.fanSpeeds.join();
+  const listSharedSpeeds = (mode?: AcMode): number[] =>
+    listFanSpeeds(first, mode).filter(
+      speed => (hasSameSpeeds || speed === 0) && listFanSpeeds(second, mode).includes(speed),
+    );
+  const limitedModes = AC_MODES.filter(
+    mode => first.modeFanSpeeds[mode] ?? second.modeFanSpeeds[mode],
+  );
   return {
     ...first,
     modes,
-    fanSpeeds: first.fanSpeeds.filter(
-      speed => hasSameSpeeds || (speed === 0 && second.fanSpeeds.includes(0)),
-    ),
+    fanSpeeds: listSharedSpeeds(),
+    modeFanSpeeds: Object.fromEntries(limitedModes.map(mode => [mode, listSharedSpeeds(mode)])),
     hasSwing: first.hasSwing && second.hasSwing,
   };
 }
@@ -107,7 +128,7 @@ export function getSelectableRange(
   };
 }
 
-/** Applies `changes`, where undefined removes a setting, and fits the temperature to the mode. */
+/** Applies `changes`, where undefined removes a setting, and fits the result to its mode. */
 export function mergeSetParams(
   params: SetParams,
   changes: SetParams,
@@ -117,6 +138,9 @@ export function mergeSetParams(
   if (ac && merged.setTempC !== undefined) {
     const range = getSelectableRange(ac, merged.mode);
     merged.setTempC = range ? clampTemperature(merged.setTempC, range) : undefined;
+  }
+  if (ac && merged.fanSpeed !== undefined) {
+    merged.fanSpeed = getEffectiveFanSpeed(ac, merged.mode, merged.fanSpeed);
   }
   return Object.fromEntries(Object.entries(merged).filter(([, value]) => value !== undefined));
 }

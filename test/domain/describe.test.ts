@@ -8,7 +8,7 @@ import {
   describeState,
 } from '../../src/domain/describe';
 import { getFanSpeedLabel } from '../../src/domain/labels';
-import { buildAppliance, buildCommand } from '../support/build-home';
+import { AC_CAPABILITIES, buildAppliance, buildCommand } from '../support/build-home';
 
 const ac = buildAppliance('ac', { state: { power: true } });
 const adjustment = { offsetC: 2, endAt: '2027-07-03T19:00:00.000Z' };
@@ -16,8 +16,8 @@ const missionStart = { action: 'mission', params: { adjustment } } as const;
 
 test.each([
   ['Off', buildAppliance('ac'), 'C'],
-  ['On · Cool · 24 °C', ac, 'C'],
-  ['On · Cool · 75 °F', ac, 'F'],
+  ['On · Cool · 24\u00a0°C', ac, 'C'],
+  ['On · Cool · 75\u00a0°F', ac, 'F'],
   ['On · Fan', buildAppliance('ac', { state: { power: true, mode: 'fan', setTempC: null } }), 'C'],
   ['On · Brightness 5', buildAppliance('light', { state: { power: true } }), 'C'],
   [
@@ -30,7 +30,7 @@ test.each([
 });
 
 test.each([
-  ['Turn on, heat, 20 °C, fan high', { power: true, mode: 'heat', setTempC: 20, fanSpeed: 3 }],
+  ['Turn on, heat, 20\u00a0°C, fan high', { power: true, mode: 'heat', setTempC: 20, fanSpeed: 3 }],
   ['Set to fan auto, swing off', { fanSpeed: 0, swing: false }],
   ['Turn off', { power: false }],
 ] as const)('an action can read "%s"', (expected, params) => {
@@ -45,7 +45,7 @@ test('an action on a deleted learned key says so', () => {
 
 test('history reports the temperature that was sent, not the one requested', () => {
   const command = buildCommand(ac, { action: 'set', params: { power: true, setTempC: 35 } });
-  expect(describeCommand(command, ac, 'C')).toBe('Turned on, 30 °C');
+  expect(describeCommand(command, ac, 'C')).toBe('Turned on, 30\u00a0°C');
 });
 
 test('history does not word a failed command as if it had happened', () => {
@@ -72,8 +72,8 @@ test.each([
 });
 
 test.each([
-  ['Raised from 24 °C.', {}],
-  ['Lowered from 22 °C.', { mode: 'heat' }],
+  ['Raised from 24\u00a0°C.', {}],
+  ['Lowered from 22\u00a0°C.', { mode: 'heat' }],
   ['Already at its limit.', { modeTemps: { cool: 30 } }],
 ] as const)('the mission banner can read "%s"', (expected, settings) => {
   const unit = buildAppliance('ac', { state: { power: true, ...settings } });
@@ -107,4 +107,17 @@ test.each([
   ],
 ])('the fan speeds %j are labelled %j', (speeds, expected) => {
   expect(speeds.map(speed => getFanSpeedLabel(speed, speeds))).toEqual(expected);
+});
+
+test.each([
+  ['Set to dry', { mode: 'dry', fanSpeed: 3 }],
+  ['Turned on', { power: true, fanSpeed: 3 }],
+  ['Fan speed saved for other modes', { fanSpeed: 3 }],
+  ['Set to cool, fan high', { mode: 'cool', fanSpeed: 3 }],
+] as const)('history reads "%s" for a unit in a mode without fan speeds', (expected, params) => {
+  const unit = buildAppliance('ac', {
+    capabilities: { keys: [], ac: { ...AC_CAPABILITIES, modeFanSpeeds: { dry: [] } } },
+    state: { power: true, mode: 'dry' },
+  });
+  expect(describeCommand(buildCommand(unit, { action: 'set', params }), unit, 'C')).toBe(expected);
 });

@@ -28,6 +28,7 @@ test('two air conditioners share the modes, range and fan speeds that both have'
   const ac = {
     modes: { cool: { minC: 18, maxC: 32 } },
     fanSpeeds: [0, 1, 2],
+    modeFanSpeeds: {},
     hasSwing: false,
     hasPowerToggle: false,
   };
@@ -84,4 +85,26 @@ test.each([
   ],
 ])('All off %s', (_title, appliance, targetCount) => {
   expect(listAllOffTargets([appliance])).toHaveLength(targetCount);
+});
+
+test('a mode has no shared fan speed when one of two air conditioners has none in it', () => {
+  const ac = { ...AC_CAPABILITIES, modeFanSpeeds: { dry: [] } };
+  const shared = getSharedActions([
+    buildAppliance('ac'),
+    buildAppliance('ac', { capabilities: { keys: [], ac } }),
+  ]);
+  expect(shared.ac).toMatchObject({ fanSpeeds: [0, 1, 2, 3], modeFanSpeeds: { dry: [] } });
+});
+
+test('choosing a mode without fan speeds removes the fan speed', () => {
+  const ac = { ...AC_CAPABILITIES, modeFanSpeeds: { dry: [] } };
+  expect(mergeSetParams({ fanSpeed: 3 }, { mode: 'dry' }, ac)).toStrictEqual({ mode: 'dry' });
+});
+
+test('choosing a mode without an automatic fan replaces it with the slowest speed', () => {
+  const ac = { ...AC_CAPABILITIES, modeFanSpeeds: { fan: [1, 2, 3] } };
+  expect(mergeSetParams({ fanSpeed: 0 }, { mode: 'fan' }, ac)).toEqual({
+    mode: 'fan',
+    fanSpeed: 1,
+  });
 });

@@ -17,6 +17,7 @@ const TIMESTAMP = '2027-07-03T12:00:00.000Z';
 export const AC_CAPABILITIES: AcCapabilities = {
   modes: { cool: { minC: 16, maxC: 30 }, heat: { minC: 16, maxC: 30 }, fan: null },
   fanSpeeds: [0, 1, 2, 3],
+  modeFanSpeeds: {},
   hasSwing: true,
   hasPowerToggle: false,
 };

@@ -36,7 +36,10 @@ export function createAirConditioner({ power = true, hasPowerToggle = false, min
   const modes = { cool: { minC, maxC: 32 }, heat: { minC: 10, maxC: 30 }, fan: null };
   return createAppliance(
     'ac',
-    { keys: [], ac: { modes, fanSpeeds: [0, 1, 2, 3], hasSwing: false, hasPowerToggle } },
+    {
+      keys: [],
+      ac: { modes, fanSpeeds: [0, 1, 2, 3], modeFanSpeeds: {}, hasSwing: false, hasPowerToggle },
+    },
     power,
   );
 }

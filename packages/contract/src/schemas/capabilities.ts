@@ -37,6 +37,8 @@ const acCapabilitiesSchema = z.object({
   modes: z.partialRecord(acModeSchema, temperatureRangeSchema.nullable()),
   /** Ascending. 0 is auto, 1 is the slowest. */
   fanSpeeds: z.array(z.int()),
+  /** The modes that carry only some of `fanSpeeds`, or none. Their first replaces a missing one. */
+  modeFanSpeeds: z.partialRecord(acModeSchema, z.array(z.int())),
   hasSwing: z.boolean(),
   /** True when frames toggle power instead of stating on or off. */
   hasPowerToggle: z.boolean(),

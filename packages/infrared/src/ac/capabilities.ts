@@ -24,13 +24,33 @@ export function getModeRange(
   return { minC: Math.max(minC, modeMinC), maxC: Math.min(maxC, modeMaxC) };
 }
 
+/** Indexed by fan speed. A speed that frames in `mode` cannot carry has no code. */
+export function listFanCodes({ fan, modeRules }: AcLayout, mode: AcMode): (number | undefined)[] {
+  const rule = modeRules?.[mode];
+  if (overwritesField(fan.field, rule?.fixed)) return [];
+  const { auto, speeds } = rule?.fanCodes ?? fan;
+  // A mode without an automatic speed declares the slowest speed's code for it.
+  return [auto === speeds[0] ? undefined : auto, ...speeds];
+}
+
+function listFanSpeeds(layout: AcLayout, mode: AcMode): number[] {
+  return listFanCodes(layout, mode).flatMap((code, fanSpeed) =>
+    code === undefined ? [] : fanSpeed,
+  );
+}
+
 export function describeCapabilities(layout: AcLayout, template: Uint8Array): AcCapabilities {
   const scale = selectScale(layout, template);
   const modes = AC_MODES.filter(mode => layout.mode.codes[mode] !== undefined);
-  const manualSpeeds = layout.fan.speeds.map((_, index) => index + 1);
+  const fanSpeeds = listFanSpeeds(layout, 'cool');
   return {
     modes: Object.fromEntries(modes.map(mode => [mode, getModeRange(layout, scale, mode)])),
-    fanSpeeds: layout.fan.auto === undefined ? manualSpeeds : [0, ...manualSpeeds],
+    fanSpeeds,
+    modeFanSpeeds: Object.fromEntries(
+      modes
+        .map(mode => [mode, listFanSpeeds(layout, mode)] as const)
+        .filter(([, speeds]) => speeds.length < fanSpeeds.length),
+    ),
     hasSwing: layout.swing !== undefined,
     hasPowerToggle: layout.power.kind === 'toggle',
   };

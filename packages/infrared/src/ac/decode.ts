@@ -1,8 +1,8 @@
 import { AC_MODES } from '@hearthbeam/contract';
 import type { AcFrameState, AcMode } from '@hearthbeam/contract';
 import type { AcMatch } from '../types';
-import { getModeRange, selectScale } from './capabilities';
-import { hasValue, matchesAssignments, overwritesField, readField } from './fields';
+import { getModeRange, listFanCodes, selectScale } from './capabilities';
+import { hasValue, matchesAssignments, readField } from './fields';
 import type { AcLayout } from './format';
 import { readTemperature } from './temperature';
 
@@ -19,20 +19,6 @@ export function readMode(layout: AcLayout, message: Uint8Array): AcMode | undefi
   );
 }
 
-function readFanSpeed(
-  { fan, modeRules }: AcLayout,
-  message: Uint8Array,
-  mode: AcMode,
-): number | undefined {
-  if (overwritesField(fan.field, modeRules?.[mode]?.fixed)) return undefined;
-  const code = readField(message, fan.field);
-  const { auto, speeds } = modeRules?.[mode]?.fanCodes ?? fan;
-  const codes = [auto, ...speeds];
-  const fanSpeed = codes.indexOf(code);
-  // A code that stands for two speeds does not say which one was chosen.
-  return fanSpeed >= 0 && fanSpeed === codes.lastIndexOf(code) ? fanSpeed : undefined;
-}
-
 /** Returns null for an unknown mode, or for cool or heat without a valid temperature. */
 function readSettings(layout: AcLayout, message: Uint8Array): AcFrameState | null {
   const mode = readMode(layout, message);
@@ -45,8 +31,8 @@ function readSettings(layout: AcLayout, message: Uint8Array): AcFrameState | nul
     if (setTempC !== undefined) settings.setTempC = setTempC;
     else if (mode === 'cool' || mode === 'heat') return null;
   }
-  const fanSpeed = readFanSpeed(layout, message, mode);
-  if (fanSpeed !== undefined) settings.fanSpeed = fanSpeed;
+  const fanSpeed = listFanCodes(layout, mode).indexOf(readField(message, layout.fan.field));
+  if (fanSpeed >= 0) settings.fanSpeed = fanSpeed;
   if (layout.swing) settings.swing = hasValue(message, layout.swing.field, layout.swing.on);
   return settings;
 }

@@ -109,9 +109,17 @@ describe('getAcCapabilities', () => {
         fan: null,
       },
       fanSpeeds: [0, 1, 2, 3, 4, 5, 6],
+      modeFanSpeeds: {},
       hasSwing: true,
       hasPowerToggle: false,
     });
+  });
+
+  it.each([
+    ['coolix', { dry: [], auto: [] }],
+    ['carrier-32', { dry: [], fan: [1, 2, 3] }],
+  ])('lists the modes of %s that lack fan speeds', (formatId, expected) => {
+    expect(getAcCapabilities(getCodeSet(formatId)).modeFanSpeeds).toEqual(expected);
   });
 
   it('takes the temperature scale from the template', () => {

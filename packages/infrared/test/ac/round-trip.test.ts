@@ -11,17 +11,6 @@ import {
   WAS_ON,
 } from './support';
 
-/** Modes whose frames do not tell every fan speed apart. */
-const MODES_WITHOUT_FAN_SPEED = {
-  'carrier-32': ['dry', 'fan'],
-  coolix: ['dry', 'auto'],
-  'coolix-144': ['dry', 'auto'],
-  midea: ['dry', 'auto'],
-  remko: ['dry', 'fan'],
-  samsung: ['auto'],
-  vestel: ['auto'],
-};
-
 const receiverArbitrary = fc.record({
   skewUs: fc.integer({ min: -100, max: 100 }),
   clockPercent: fc.integer({ min: 96, max: 104 }),
@@ -41,9 +30,10 @@ function expectRoundTrip({ codeSet, protocol }, settings, receiver) {
   const { timings } = renderAc(codeSet, settings, WAS_ON);
   const [match] = identifyAc(addJitter(timings, receiver));
   const { power, ...decoded } = match?.state ?? {};
-  if (MODES_WITHOUT_FAN_SPEED[protocol]?.includes(settings.mode))
-    decoded.fanSpeed ??= settings.fanSpeed;
-  expect({ protocol: match?.protocol, ...decoded }).toEqual({ protocol, ...settings });
+  const modeSpeeds = getAcCapabilities(codeSet).modeFanSpeeds[settings.mode];
+  const isReplaced = modeSpeeds && !modeSpeeds.includes(settings.fanSpeed);
+  const fanSpeed = isReplaced ? modeSpeeds[0] : settings.fanSpeed;
+  expect({ protocol: match?.protocol, ...decoded }).toEqual({ protocol, ...settings, fanSpeed });
 }
 
 describe.each(FORMAT_SETS)('$formatId', candidate => {

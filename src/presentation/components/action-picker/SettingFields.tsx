@@ -5,6 +5,7 @@ import { formatTemperature } from '../../../domain/format-text';
 import { getFanSpeedLabel, getLevelLabel, MODE_LABELS } from '../../../domain/labels';
 import {
   getSelectableRange,
+  listFanSpeeds,
   listModes,
   mergeSetParams,
   type SharedActions,
@@ -42,6 +43,7 @@ export function SettingFields({
 }: SettingFieldsProps): ReactElement {
   const unit = useTemperatureUnit();
   const range = ac && getSelectableRange(ac, params.mode);
+  const fanSpeeds = ac ? listFanSpeeds(ac, params.mode) : [];
   const changeParams = (changes: SetParams): void => onChange(mergeSetParams(params, changes, ac));
   return (
     <>
@@ -77,10 +79,10 @@ export function SettingFields({
           </View>
         </Field>
       )}
-      {ac && ac.fanSpeeds.length > 0 && (
+      {ac && fanSpeeds.length > 0 && (
         <OptionalChoice
           label="Fan speed"
-          options={ac.fanSpeeds.map(speed => ({
+          options={fanSpeeds.map(speed => ({
             value: speed,
             label: getFanSpeedLabel(speed, ac.fanSpeeds),
           }))}

@@ -1,7 +1,7 @@
 import type { AcCapabilities, SetParams } from '@hearthbeam/contract';
 import type { ReactElement } from 'react';
 import { getFanSpeedLabel, MODE_LABELS } from '../../../domain/labels';
-import { listModes } from '../../../domain/shared-actions';
+import { getEffectiveFanSpeed, listFanSpeeds, listModes } from '../../../domain/shared-actions';
 import { MODE_ICONS } from '../../components/appliance-icons';
 import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/ChoiceChips';
@@ -17,6 +17,7 @@ export function AcSettings({
   ac,
 }: ControlProps & { ac: AcCapabilities }): ReactElement {
   const modes = listModes(ac);
+  const fanSpeeds = listFanSpeeds(ac, settings.mode);
   const sendSettings = (params: SetParams): void =>
     sendAction(appliance, { action: 'set', params });
   return (
@@ -35,16 +36,16 @@ export function AcSettings({
           ))}
         </TileGrid>
       </Section>
-      {ac.fanSpeeds.length > 1 && (
+      {fanSpeeds.length > 1 && (
         <Section title="Fan speed">
           <ChoiceChips
             label="Fan speed"
             stretch
-            options={ac.fanSpeeds.map(speed => ({
+            options={fanSpeeds.map(speed => ({
               value: speed,
               label: getFanSpeedLabel(speed, ac.fanSpeeds),
             }))}
-            selected={settings.fanSpeed}
+            selected={getEffectiveFanSpeed(ac, settings.mode, settings.fanSpeed)}
             disabled={isDisabled}
             onSelect={fanSpeed => sendSettings({ fanSpeed })}
           />
@@ -53,6 +54,7 @@ export function AcSettings({
       {ac.hasSwing && (
         <Card flush>
           <SwitchRow
+            dense={false}
             icon="swap-vert"
             title="Swing"
             value={settings.swing ?? false}
