@@ -5,6 +5,7 @@ import { updateApplianceSettings } from '../appliances/states';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../db/transaction';
 import type { AnnounceSettled } from './announcer';
+import { hasEndedMission } from './outcomes';
 import { toCommand } from './rows';
 
 /** Does nothing when the appliance has been deleted or cannot do `action`. */
@@ -42,7 +43,7 @@ export function recordHeardAction(
         origin: 'remote',
         status: 'acked',
         resultState: JSON.stringify(resultState),
-        endedMission: row.settings.mission !== null && plan.settings.mission === null,
+        endedMission: hasEndedMission(row.settings, plan.settings),
         createdAt: context.clock.now(),
       })
       .returningAll()

@@ -48,6 +48,10 @@ export function rebasePlan(plan: CommandPlan, current: DispatchedCommand): Comma
   };
 }
 
+export function hasEndedMission(previous: ApplianceSettings, next: ApplianceSettings): boolean {
+  return previous.mission !== null && next.mission === null;
+}
+
 export function createFailedOutcome({ id, applianceId }: Command, error: string): Outcome {
   return {
     id,
@@ -82,7 +86,7 @@ export function createAckedOutcome(
         ? appliance
         : { settings, version: appliance.version + 1, source, updatedAt: now },
     ),
-    endedMission: action !== 'mission' && appliance.settings.mission !== null && !settings.mission,
+    endedMission: action !== 'mission' && hasEndedMission(appliance.settings, settings),
     expectedVersion: appliance.version,
     pressCount: appliance.pressCount + transmissions.length,
   };

@@ -9,6 +9,8 @@ import type { ServerContext } from '../context';
 /** Every hub reconnects at once after a restart. */
 const LISTEN_BACKLOG = 4096;
 const TLS_HANDSHAKE_TIMEOUT_MS = 30 * SECOND_MS;
+/** A handshake on P-384, which the defaults allow, takes four times the processor time. */
+const KEY_EXCHANGE_CURVES = 'X25519:P-256';
 
 type SocketHandler = (socket: net.Socket) => void;
 
@@ -25,12 +27,13 @@ async function createServer(
   const { HUB_TLS_CERT_FILE: certFile, HUB_TLS_KEY_FILE: keyFile } = settings;
   if (!certFile || !keyFile) return net.createServer({ noDelay: true }, handleSocket);
 
-  const readCredentials = async (): Promise<tls.SecureContextOptions> => ({
+  const readTlsOptions = async (): Promise<tls.SecureContextOptions> => ({
     cert: await readFile(certFile),
     key: await readFile(keyFile),
+    ecdhCurve: KEY_EXCHANGE_CURVES,
   });
   const server = tls.createServer(
-    { ...(await readCredentials()), noDelay: true, handshakeTimeout: TLS_HANDSHAKE_TIMEOUT_MS },
+    { ...(await readTlsOptions()), noDelay: true, handshakeTimeout: TLS_HANDSHAKE_TIMEOUT_MS },
     handleSocket,
   );
   // A handshake timeout is only reported; it does not close the socket.
@@ -38,7 +41,7 @@ async function createServer(
   // A half-written renewal makes setSecureContext throw, which leaves the old certificate in use.
   tasks.add(
     'reload-hub-certificate',
-    async () => server.setSecureContext(await readCredentials()),
+    async () => server.setSecureContext(await readTlsOptions()),
     MINUTE_MS,
   );
   return server;
