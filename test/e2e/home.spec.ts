@@ -135,3 +135,18 @@ test('the selection hint stays dismissed after a restart', async ({ page, accoun
   await expect(getCard(page, 'TV')).toBeVisible();
   await expect(page.getByText('Control several at once')).toHaveCount(0);
 });
+
+test.describe(() => {
+  test.use({ hasTouch: true });
+
+  test('a touch that opens a panel presses nothing on it', async ({ page, account }) => {
+    const tv = await account.addAppliance(await account.addHub(), { type: 'tv', power: true });
+    await openApp(page, account);
+
+    // This point of the card is where the panel's Volume up key appears.
+    await getCard(page, tv.name).tap({ position: { x: 56, y: 8 } });
+    await getButton(page, 'Channel up').tap();
+
+    await expect.poll(() => tv.received).toEqual(['channelUp']);
+  });
+});

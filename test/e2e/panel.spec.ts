@@ -66,7 +66,7 @@ test('four quick + taps raise the number each time and send one frame', async ({
   }
   await page.clock.resume();
 
-  await expect(getHistory(page)).toHaveText([/Set to 28 °C.*Done/]);
+  await expect(getHistory(page)).toHaveText([/Set to 28\s°C.*Done/]);
   expect(ac.received).toMatchObject([{ setTempC: 28 }]);
 });
 
@@ -168,4 +168,22 @@ test('Delete names what it affects before it removes the appliance', async ({
 
   await expect(page.getByText('No appliances yet')).toBeVisible();
   await expect(getCard(page, tv.name)).toHaveCount(0);
+});
+
+test('a mode without fan speeds offers none, and the next mode restores the speed', async ({
+  page,
+  account,
+}) => {
+  const ac = await account.addAppliance(await account.addHub(), { brand: 'Midea', power: true });
+  await account.runCommand(ac, { action: 'set', params: { fanSpeed: 3 } });
+  await openApp(page, account);
+  await openPanel(page, ac.name);
+
+  await getRadio(page, 'Dry').click();
+  await expect(getHistory(page).first()).toHaveText(/Set to dry.*Done/);
+  await expect(page.getByRole('radiogroup', { name: 'Fan speed' })).toHaveCount(0);
+
+  await getRadio(page, 'Cool').click();
+  await expect(getRadio(page, 'High')).toBeChecked();
+  await expect.poll(() => ac.received.at(-1)).toMatchObject({ mode: 'cool', fanSpeed: 3 });
 });

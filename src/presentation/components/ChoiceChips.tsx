@@ -4,6 +4,9 @@ import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** From this count on, stretched chips need tighter spacing to fit on a small phone. */
+const CROWDED_OPTION_COUNT = 6;
+
 interface ChoiceChipsProps<Value> {
   /** The accessible name of the group. */
   label: string;
@@ -27,8 +30,13 @@ export function ChoiceChips<Value>({
 }: ChoiceChipsProps<Value>): ReactElement {
   const styles = useStyles();
   const isMultiple = Array.isArray(selected);
+  const isCrowded = stretch && options.length >= CROWDED_OPTION_COUNT;
   return (
-    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <View
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.group, isCrowded && styles.crowdedGroup]}
+    >
       {options.map(option => {
         const isChecked = isMultiple ? selected.includes(option.value) : selected === option.value;
         return (
@@ -39,7 +47,12 @@ export function ChoiceChips<Value>({
             aria-label={option.accessibilityLabel}
             disabled={disabled}
             onPress={() => onSelect(option.value)}
-            style={[styles.chip, stretch && styles.stretchedChip, isChecked && styles.checkedChip]}
+            style={[
+              styles.chip,
+              stretch && styles.stretchedChip,
+              isCrowded && styles.crowdedChip,
+              isChecked && styles.checkedChip,
+            ]}
           >
             <Text variant={isChecked ? 'strong' : 'body'} color={isChecked ? 'onFill' : 'text'}>
               {option.label}
@@ -64,5 +77,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   stretchedChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  crowdedGroup: { columnGap: SPACING.xs },
+  // The maximum keeps a chip that wraps alone from filling its line.
+  crowdedChip: { maxWidth: '32%', paddingHorizontal: SPACING.xs },
   checkedChip: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import type { ResourceState } from '../store/create-resource-store';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
@@ -15,7 +16,8 @@ export function ResourceView<Data>({
   skeleton = <Skeleton />,
   children,
 }: ResourceViewProps<Data>): ReactNode {
+  const [retry, isRetrying] = useAsyncAction(resource.refresh);
   if (resource.data !== null) return children(resource.data);
-  if (resource.error === null) return skeleton;
-  return <ErrorState message={resource.error} onRetry={() => void resource.refresh()} />;
+  if (resource.error === null || isRetrying) return skeleton;
+  return <ErrorState message={resource.error} onRetry={retry} />;
 }

@@ -20,7 +20,7 @@ import { OfflineBanner } from './OfflineBanner';
 const FAB_SIZE = 56;
 
 /** The bottom padding that keeps the end of a list clear of the floating button. */
-export const FAB_CLEARANCE = FAB_SIZE + 2 * SPACING.md;
+const FAB_CLEARANCE = FAB_SIZE + 2 * SPACING.md;
 
 interface ScreenProps {
   title?: string;

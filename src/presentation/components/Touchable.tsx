@@ -5,6 +5,7 @@ import { DISABLED_OPACITY, TOUCH_TARGET } from '../theme';
 
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
+  onLongPress?: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;

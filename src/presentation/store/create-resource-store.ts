@@ -29,6 +29,8 @@ interface ResourceOptions<Data> {
   invalidatedBy: LiveResource;
   /** Merges a loaded value into the current one. By default it replaces it. */
   reconcile?(current: Data, loaded: Data): Data;
+  /** The pause before a load that was requested during the previous one. */
+  reloadDelayMs?: number;
 }
 
 /** The loading state of one resource within one session. */
@@ -43,7 +45,7 @@ interface Loader {
  * reloads on its live `invalidate` event and on each resync, until sign-out clears it.
  */
 export function createResourceStore<Data>(options: ResourceOptions<Data>): ResourceStore<Data> {
-  const { cacheKey, schema, load, invalidatedBy, reconcile } = options;
+  const { cacheKey, schema, load, invalidatedBy, reconcile, reloadDelayMs } = options;
   let currentLoader: Loader | null = null;
   let updateCount = 0;
 
@@ -83,6 +85,9 @@ export function createResourceStore<Data>(options: ResourceOptions<Data>): Resou
         store.setState({ data: data && reconcile ? reconcile(data, loaded) : loaded, error: null });
       } catch (error) {
         if (loader === currentLoader) store.setState({ error: getErrorMessage(error) });
+      }
+      if (loader.isStale && reloadDelayMs) {
+        await new Promise<void>(resolve => setTimeout(resolve, reloadDelayMs));
       }
     }
     loader.activeLoad = undefined;

@@ -73,9 +73,12 @@ export function requestConfirmation(confirmation: ConfirmOptions): Promise<boole
   });
 }
 
-/** Counts a bottom sheet as open until the returned function is called. */
+/** Counts a sheet as open until the returned function is called, and hides any snackbar over it. */
 export function registerOpenSheet(): () => void {
-  useFeedbackStore.setState(state => ({ openSheetCount: state.openSheetCount + 1 }));
+  useFeedbackStore.setState(state => ({
+    openSheetCount: state.openSheetCount + 1,
+    snackbar: null,
+  }));
   return () => useFeedbackStore.setState(state => ({ openSheetCount: state.openSheetCount - 1 }));
 }
 

@@ -9,7 +9,7 @@ interface SelectionState {
   selectedIds: ReadonlySet<string> | null;
 }
 
-export const useSelectionStore = createUserStore<SelectionState>(() => ({ selectedIds: null }));
+const useSelectionStore = createUserStore<SelectionState>(() => ({ selectedIds: null }));
 
 export function useIsSelecting(): boolean {
   return useSelectionStore(state => state.selectedIds !== null);

@@ -2,9 +2,8 @@ import { COMMAND_ERRORS, hasLevelControl, type Appliance } from '@hearthbeam/con
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createPowerAction, supportsAction } from '../../../domain/shared-actions';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
+import { RemovedScreen } from '../../components/RemovedScreen';
 import { Screen } from '../../components/Screen';
 import { useRefreshOnFocus } from '../../hooks/useResource';
 import type { HomeStackParamList } from '../../navigation/params/home';
@@ -25,7 +24,6 @@ import { PowerCard } from './PowerCard';
 import { TemperatureControl } from './TemperatureControl';
 
 export function ApplianceScreen({
-  navigation,
   route,
 }: ScreenProps<HomeStackParamList, 'Appliance'>): ReactElement {
   const appliance = useAppliance(route.params.applianceId);
@@ -34,16 +32,10 @@ export function ApplianceScreen({
 
   if (!appliance) {
     return (
-      <Screen title="Appliance">
-        <EmptyState
-          icon="link-off"
-          tone="neutral"
-          title="No longer available"
-          message="This appliance was deleted, or it is no longer shared with you."
-        >
-          <Button label="Back to Home" variant="tonal" onPress={() => navigation.popToTop()} />
-        </EmptyState>
-      </Screen>
+      <RemovedScreen
+        title="Appliance"
+        message="This appliance was deleted, or it is no longer shared with you."
+      />
     );
   }
   return (

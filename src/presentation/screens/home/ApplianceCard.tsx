@@ -2,7 +2,7 @@ import { COMMAND_ERRORS, type Appliance } from '@hearthbeam/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Touchable } from 'react-native-gesture-handler';
+import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import { describeState } from '../../../domain/describe';
 import { APPLIANCE_ICONS } from '../../components/appliance-icons';
 import { Card } from '../../components/Card';
@@ -11,6 +11,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { PowerButton } from '../../components/PowerButton';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { HomeStackParamList } from '../../navigation/params/home';
 import type { StackNavigation } from '../../navigation/types';
 import { useControlState } from '../../store/commands.store';
@@ -19,7 +20,6 @@ import { useTemperatureUnit } from '../../store/preferences.store';
 import { setSelected, useAreSelected, useIsSelecting } from '../../store/selection.store';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 
-const LONG_PRESS_MS = 400;
 const POWER_BUTTON_SIZE = 48;
 
 export const ApplianceCard = memo(function ApplianceCard({
@@ -42,6 +42,11 @@ function CardContent({ appliance }: { appliance: Appliance }): ReactElement {
   const isHubOnline = hubStatus === 'online';
   const stateText = control.transitionText ?? describeState(appliance, control.settings, unit);
   const problem = isHubOnline ? control.error : COMMAND_ERRORS.hubOffline;
+  const label = `${name}, ${stateText}, ${problem ?? 'Hub online'}`;
+  const longPress = useLongPressGesture({
+    runOnJS: true,
+    onActivate: () => setSelected([id], true),
+  });
 
   function activateCard(): void {
     if (isSelecting) setSelected([id], !isSelected);
@@ -50,51 +55,43 @@ function CardContent({ appliance }: { appliance: Appliance }): ReactElement {
 
   return (
     <Card flush testID="appliance-card" style={[styles.card, isSelected && styles.selectedCard]}>
-      <Touchable
-        accessible
-        role="button"
-        aria-label={[
-          name,
-          stateText,
-          problem ?? 'Hub online',
-          isSelecting && (isSelected ? 'selected' : 'not selected'),
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        activeOpacity={0.6}
-        delayLongPress={LONG_PRESS_MS}
-        onPress={activateCard}
-        onLongPress={() => setSelected([id], true)}
-        style={styles.body}
-      >
-        <IconCircle
-          icon={APPLIANCE_ICONS[type]}
-          tone={control.settings.power ? 'info' : 'neutral'}
-        />
-        <View style={styles.texts}>
-          <View style={styles.line}>
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
-            <View style={[styles.hubDot, isHubOnline && styles.onlineHubDot]} />
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <Touchable
+          aria-label={isSelecting ? `${label}, ${isSelected ? 'selected' : 'not selected'}` : label}
+          onPress={activateCard}
+          // With a long-press handler, the button does not treat the end of the gesture as a press.
+          onLongPress={() => undefined}
+          style={styles.body}
+        >
+          <IconCircle
+            icon={APPLIANCE_ICONS[type]}
+            tone={control.settings.power ? 'info' : 'neutral'}
+          />
+          <View style={styles.texts}>
+            <View style={styles.line}>
+              <Text variant="heading" style={styles.name}>
+                {name}
+              </Text>
+              <View style={[styles.hubDot, isHubOnline && styles.onlineHubDot]} />
+            </View>
+            <View style={[styles.line, styles.statusLine]}>
+              <Text color="secondary">{stateText}</Text>
+              {problem ? (
+                <StatusChip label={problem} tone={isHubOnline ? 'error' : 'neutral'} />
+              ) : null}
+            </View>
           </View>
-          <View style={[styles.line, styles.statusLine]}>
-            <Text color="secondary">{stateText}</Text>
-            {problem ? (
-              <StatusChip label={problem} tone={isHubOnline ? 'error' : 'neutral'} />
-            ) : null}
-          </View>
-        </View>
-        {isSelecting && (
-          <View style={styles.checkmark}>
-            <Icon
-              name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-              size={28}
-              color={isSelected ? 'primary' : 'outline'}
-            />
-          </View>
-        )}
-      </Touchable>
+          {isSelecting && (
+            <View style={styles.checkmark}>
+              <Icon
+                name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+                size={28}
+                color={isSelected ? 'primary' : 'outline'}
+              />
+            </View>
+          )}
+        </Touchable>
+      </GestureDetector>
       {!isSelecting && (
         <View style={styles.power}>
           <PowerButton

@@ -52,7 +52,7 @@ export function GreetingHeader({ onAddDevice }: { onAddDevice?: () => void }): R
         <InboxBell />
       </View>
       <View style={styles.home}>
-        <Icon name="home" size={16} color="primary" />
+        {homeText ? <Icon name="home" size={16} color="primary" /> : null}
         <Text
           variant="label"
           color="primary"
