@@ -1,6 +1,8 @@
 import { DURATIONS_MS, routes, SECOND_MS } from '@hearthbeam/contract';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { addScene, addSchedule, createPowerTarget } from '../../contract/support/requests';
 import { setUpApp } from './support/app-harness';
 import {
@@ -31,6 +33,13 @@ async function signInWithCode(email: string) {
 async function setDeviceOnline(isOnline: boolean) {
   await act(async () => app.device.setOnline(isOnline));
   await finishTransitions();
+}
+
+/** Gestures are recognized in native code, which `userEvent` does not reach. */
+async function longPressFirstCard() {
+  const [card] = screen.getAllByTestId('appliance-card');
+  const { gesture } = within(card).UNSAFE_getByType(GestureDetector).props;
+  await act(async () => fireGestureHandler(gesture));
 }
 
 async function listSentParams(appliance: { id: string }) {
@@ -113,7 +122,7 @@ describe('control', () => {
     await app.account.addAppliance('fan', { power: true });
     await app.launch();
 
-    await userEvent.longPress(getButton('TV'));
+    await longPressFirstCard();
     await pressButton('Fan');
     await pressButton('Apply to selected');
     await pressButton('Apply to 2 appliances');
