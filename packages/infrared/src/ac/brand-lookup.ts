@@ -1,37 +1,24 @@
-import { normalizeBrand } from '../brands';
+import { createBrandMatcher, normalizeBrand, splitBrandList } from '../brands';
+import { groupBy } from '../collections';
 import { BRAND_FORMATS } from './brand-formats';
+import { PRESUMED_BRANDS } from './manufacturers';
 
-/** Shorter names resemble too many other words to be matched inexactly. */
-const MIN_INEXACT_LENGTH = 5;
+const ENTRIES = [
+  ...Object.entries(BRAND_FORMATS).flatMap(([brand, formatIds]) =>
+    formatIds.map(formatId => ({ brand, formatId })),
+  ),
+  ...Object.entries(PRESUMED_BRANDS).flatMap(([formatId, brands]) =>
+    splitBrandList(brands).map(brand => ({ brand, formatId })),
+  ),
+];
+const ENTRIES_BY_NAME = groupBy(ENTRIES, ({ brand }) => normalizeBrand(brand));
+const matchBrand = createBrandMatcher(ENTRIES_BY_NAME.keys());
 
-const FORMAT_IDS_BY_NAME = new Map(
-  Object.entries(BRAND_FORMATS).map(([brand, formatIds]) => [normalizeBrand(brand), formatIds]),
-);
-
-const NAMES_LONGEST_FIRST = [...FORMAT_IDS_BY_NAME.keys()]
-  .filter(name => name.length >= MIN_INEXACT_LENGTH)
-  .sort((left, right) => right.length - left.length);
-
-/** Whether inserting, deleting or replacing one character turns `left` into `right`. */
-function isOneEditApart(left: string, right: string): boolean {
-  let index = 0;
-  while (index < left.length && left[index] === right[index]) index++;
-  const leftRest = left.slice(index + 1);
-  const rightRest = right.slice(index + 1);
-  return (
-    leftRest === rightRest || leftRest === right.slice(index) || left.slice(index) === rightRest
-  );
+export function listAcBrands(): string[] {
+  return [...new Set(ENTRIES.map(({ brand }) => brand))];
 }
 
-/**
- * Looks `brand` up as typed, then with one typing error ("Dalkin"), then by the longest name that
- * it contains ("Mitsubishi Electric Starmex"). Returns no ids for an unknown brand.
- */
-export function findBrandFormatIds(brand: string): readonly string[] {
-  const typed = normalizeBrand(brand);
-  const name = FORMAT_IDS_BY_NAME.has(typed)
-    ? typed
-    : (NAMES_LONGEST_FIRST.find(known => isOneEditApart(known, typed)) ??
-      NAMES_LONGEST_FIRST.find(known => typed.includes(known)));
-  return FORMAT_IDS_BY_NAME.get(name ?? '') ?? [];
+/** Returns the known formats of `brand`, then the presumed ones, or none for an unknown brand. */
+export function findBrandFormatIds(brand: string): string[] {
+  return (ENTRIES_BY_NAME.get(matchBrand(brand)) ?? []).map(({ formatId }) => formatId);
 }

@@ -1,5 +1,4 @@
 import type { Candidate } from '../types';
-import { BRAND_FORMATS } from './brand-formats';
 import { findBrandFormatIds } from './brand-lookup';
 import { FORMATS_BY_ID, listBundledCandidates } from './code-sets';
 import { COMMON_FORMATS, MANUFACTURER_FORMATS, OTHER_RESOLD_FORMATS } from './manufacturers';
@@ -13,10 +12,6 @@ const CANDIDATES_BY_FORMAT = new Map(
 
 function listFormatCandidates(formatId: string): Candidate[] {
   return CANDIDATES_BY_FORMAT.get(formatId) ?? [];
-}
-
-export function listAcBrands(): string[] {
-  return Object.keys(BRAND_FORMATS);
 }
 
 /**

@@ -4,7 +4,8 @@ import { describeCapabilities } from './capabilities';
 import { parseCodeSet } from './code-sets';
 import { encodeFrame } from './encode';
 
-export { listAcBrands, listAcCandidates } from './candidates';
+export { listAcBrands } from './brand-lookup';
+export { listAcCandidates } from './candidates';
 export { identifyAc } from './identify';
 
 /** Returns null when `codeSet` is unknown or malformed. */

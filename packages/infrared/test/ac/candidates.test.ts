@@ -5,6 +5,7 @@ import {
   COMMON_FORMATS,
   MANUFACTURER_FORMATS,
   OTHER_RESOLD_FORMATS,
+  PRESUMED_BRANDS,
 } from '../../src/ac/manufacturers';
 import { normalizeBrand } from '../../src/brands';
 import { BUNDLED_SETS, COOL_24, FORMAT_SETS, WAS_OFF } from './support';
@@ -21,6 +22,7 @@ describe('the brand tables', () => {
     const named = [
       ...Object.values(BRAND_FORMATS),
       ...MANUFACTURER_FORMATS,
+      Object.keys(PRESUMED_BRANDS),
       COMMON_FORMATS,
       OTHER_RESOLD_FORMATS,
     ];
@@ -55,8 +57,13 @@ describe('listAcCandidates', () => {
     expect(listFirstProtocols('Tristar')).toEqual(['chigo', 'coolix', 'gree', 'tcl', 'electra']);
   });
 
+  it("offers a brand's known protocols before the presumed ones", () => {
+    expect(listFirstProtocols('York').slice(0, 3)).toEqual(['hisense-168', 'york', 'daikin-64']);
+  });
+
   it.each([
     ['  DAIKIN ', 'Daikin'],
+    ['LG Artcool', 'LG'],
     ['delonghi', "De'Longhi"],
     ['Panasonik', 'Panasonic'],
     ['Hitchi', 'Hitachi'],

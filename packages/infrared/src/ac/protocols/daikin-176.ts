@@ -11,16 +11,24 @@ const NO_TEMPERATURE: Assignment = [TEMPERATURE, 8];
 const MODE_FEATURES = [...selectBit(12, 4), ...selectBit(12, 6)];
 const MODE_KEY = selectBit(13, 2);
 
+function createFraming(byteCount: number): Pick<AcFormat, 'wire' | 'checks'> {
+  return {
+    wire: createPulseWire({
+      symbols: createDistanceSymbols(370, 710, 1780),
+      sections: [
+        { header: HEADER, data: selectBytes(0, 7) },
+        { header: HEADER, data: selectBytes(7, byteCount - 7) },
+      ],
+      gapUs: 29_400,
+    }),
+    checks: [createByteSum(0, 6), createByteSum(7, byteCount - 1)],
+  };
+}
+
 const daikin176: AcFormat = {
+  ...createFraming(22),
   id: 'daikin-176',
-  wire: createPulseWire({
-    symbols: createDistanceSymbols(370, 710, 1780),
-    sections: [
-      { header: HEADER, data: selectBytes(0, 7) },
-      { header: HEADER, data: selectBytes(7, 15) },
-    ],
-    gapUs: 29_400,
-  }),
+  protocol: 'daikin-176',
   templates: [
     '11da1718040000 11da171800 73 0000000000 060020',
     '11da1718040000 11da171800 53 0000000000 060020',
@@ -37,7 +45,15 @@ const daikin176: AcFormat = {
   swing: { field: selectBits(18, 0, 4), on: 5, off: 6 },
   transient: [MODE_KEY],
   onStart: [[MODE_KEY, 1]],
-  checks: [createByteSum(0, 6), createByteSum(7, 21)],
 };
 
-export const DAIKIN_176_FORMATS = [daikin176];
+/** BRC4M remotes. */
+const daikin200: AcFormat = {
+  ...daikin176,
+  ...createFraming(25),
+  id: 'daikin-200',
+  templates: ['11da1748040000 11da174800 73 0000000000 000020'],
+  swing: undefined,
+};
+
+export const DAIKIN_176_FORMATS = [daikin176, daikin200];

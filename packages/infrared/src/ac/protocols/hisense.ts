@@ -33,8 +33,24 @@ const hisense48: AcFormat = {
   checks: [],
 };
 
-const hisense168: AcFormat = {
+const hisense112: AcFormat = {
   ...hisense48,
+  id: 'hisense-112',
+  wire: createPulseWire({
+    symbols: SYMBOLS,
+    sections: [SETTINGS_SECTION, { data: selectBytes(6, 8) }],
+    gapUs: 8200,
+    isStandalone: true,
+  }),
+  templates: ['830600000000 000000000c'],
+  // Bytes 0 and 1 hold a customer code, which differs between the brands that Hisense supplies.
+  signature: [],
+  transient: [SLEEP_DRY_LEVEL_AND_SWING_KEY, COUNTDOWN_AND_TURBO, CLOCK_AND_TIMERS, ROOM_SENSOR],
+  checks: [createByteXor(2, 13)],
+};
+
+const hisense168: AcFormat = {
+  ...hisense112,
   id: 'hisense-168',
   wire: createPulseWire({
     symbols: SYMBOLS,
@@ -45,6 +61,7 @@ const hisense168: AcFormat = {
     '830600000000 8000000000000000 0002000008',
     '830600000000 8000000000000000 0002',
     '830600000000 8000000000000000 0002000038',
+    'a95900000000 8000000000000000 000200003808',
   ],
   otherScales: [
     {
@@ -70,4 +87,4 @@ const hisense168: AcFormat = {
   checks: [createByteXor(2, 13), createByteXor(14, 20)],
 };
 
-export const HISENSE_FORMATS = [hisense168, hisense48];
+export const HISENSE_FORMATS = [hisense168, hisense112, hisense48];

@@ -3,6 +3,7 @@ import { AIRTON_FORMATS } from './airton';
 import { AIRWELL_FORMATS } from './airwell';
 import { AMCOR_FORMATS } from './amcor';
 import { ARGO_FORMATS } from './argo';
+import { BLUE_STAR_FORMATS } from './blue-star';
 import { CARRIER_32_FORMATS } from './carrier-32';
 import { CARRIER_64_FORMATS } from './carrier-64';
 import { CHIGO_FORMATS } from './chigo';
@@ -17,6 +18,7 @@ import { DAIKIN_176_FORMATS } from './daikin-176';
 import { DELONGHI_40_FORMATS } from './delonghi-40';
 import { DELONGHI_64_FORMATS } from './delonghi-64';
 import { ELECTRA_FORMATS } from './electra';
+import { ELECTROLUX_32_FORMATS } from './electrolux-32';
 import { EUROM_FORMATS } from './eurom';
 import { FUJITSU_FORMATS } from './fujitsu';
 import { FUJITSU_64_FORMATS } from './fujitsu-64';
@@ -27,6 +29,8 @@ import { HITACHI_FORMATS } from './hitachi';
 import { HITACHI_104_FORMATS } from './hitachi-104';
 import { HITACHI_224_FORMATS } from './hitachi-224';
 import { HOKKAIDO_FORMATS } from './hokkaido';
+import { IKEDA_FORMATS } from './ikeda';
+import { ISLANDAIRE_FORMATS } from './islandaire';
 import { KOLIN_FORMATS } from './kolin';
 import { LG_FORMATS } from './lg';
 import { MCQUAY_FORMATS } from './mcquay';
@@ -37,6 +41,7 @@ import { MITSUBISHI_136_FORMATS } from './mitsubishi-136';
 import { MITSUBISHI_HEAVY_FORMATS } from './mitsubishi-heavy';
 import { MITSUBISHI_HEAVY_CASSETTE_FORMATS } from './mitsubishi-heavy-cassette';
 import { NEOCLIMA_FORMATS } from './neoclima';
+import { OLIMPIA_FORMATS } from './olimpia';
 import { PANASONIC_FORMATS } from './panasonic';
 import { PANASONIC_32_FORMATS } from './panasonic-32';
 import { PROFIO_FORMATS } from './profio';
@@ -54,14 +59,17 @@ import { TOSHIBA_FORMATS } from './toshiba';
 import { TOYOTOMI_FORMATS } from './toyotomi';
 import { TROTEC_3200_FORMATS } from './trotec-3200';
 import { TROTEC_3550_FORMATS } from './trotec-3550';
+import { TRUMA_FORMATS } from './truma';
 import { VOLTAS_FORMATS } from './voltas';
 import { WHYNTER_FORMATS } from './whynter';
+import { YORK_FORMATS } from './york';
 
 export const AC_FORMATS: readonly AcFormat[] = [
   ...AIRTON_FORMATS,
   ...AIRWELL_FORMATS,
   ...AMCOR_FORMATS,
   ...ARGO_FORMATS,
+  ...BLUE_STAR_FORMATS,
   ...CARRIER_32_FORMATS,
   ...CARRIER_64_FORMATS,
   ...CHIGO_FORMATS,
@@ -76,6 +84,7 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...DELONGHI_40_FORMATS,
   ...DELONGHI_64_FORMATS,
   ...ELECTRA_FORMATS,
+  ...ELECTROLUX_32_FORMATS,
   ...EUROM_FORMATS,
   ...FUJITSU_FORMATS,
   ...FUJITSU_64_FORMATS,
@@ -86,6 +95,8 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...HITACHI_104_FORMATS,
   ...HITACHI_224_FORMATS,
   ...HOKKAIDO_FORMATS,
+  ...IKEDA_FORMATS,
+  ...ISLANDAIRE_FORMATS,
   ...KOLIN_FORMATS,
   ...LG_FORMATS,
   ...MCQUAY_FORMATS,
@@ -96,6 +107,7 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...MITSUBISHI_HEAVY_FORMATS,
   ...MITSUBISHI_HEAVY_CASSETTE_FORMATS,
   ...NEOCLIMA_FORMATS,
+  ...OLIMPIA_FORMATS,
   ...PANASONIC_FORMATS,
   ...PANASONIC_32_FORMATS,
   ...PROFIO_FORMATS,
@@ -113,6 +125,8 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...TOYOTOMI_FORMATS,
   ...TROTEC_3200_FORMATS,
   ...TROTEC_3550_FORMATS,
+  ...TRUMA_FORMATS,
   ...VOLTAS_FORMATS,
   ...WHYNTER_FORMATS,
+  ...YORK_FORMATS,
 ];

@@ -15,6 +15,8 @@ export interface Section {
   footer?: readonly number[];
   /** Overrides the wire's `gapUs` after this section. */
   gapUs?: number;
+  /** Overrides the wire's `symbols`, and has as many. */
+  symbols?: PulseWireOptions['symbols'];
 }
 
 interface PulseWireOptions {
@@ -96,7 +98,8 @@ export function createPulseWire(options: PulseWireOptions): Wire {
   const sections = options.sections.map(section => ({
     header: section.header ?? [],
     symbolBits: groupBitsBySymbol(section.data, options),
-    footer: section.footer ?? [symbols[0][0]],
+    footer: section.footer ?? [(section.symbols ?? symbols)[0][0]],
+    symbols: section.symbols ?? symbols,
     gapUs: section.gapUs ?? options.gapUs ?? MIN_GAP_US,
   }));
   const firstHeader = sections[0]?.header ?? [];
@@ -123,7 +126,7 @@ export function createPulseWire(options: PulseWireOptions): Wire {
       if (!matchesDurations(timings, index, section.header)) return null;
       index += section.header.length;
       for (const bitIndexes of section.symbolBits) {
-        const symbol = findNearestSymbol(symbols, timings, index);
+        const symbol = findNearestSymbol(section.symbols, timings, index);
         if (symbol.errorUs === Infinity) return null;
         let shift = bitIndexes.length;
         for (const bitIndex of bitIndexes) {
@@ -155,7 +158,7 @@ export function createPulseWire(options: PulseWireOptions): Wire {
         for (const bitIndexes of section.symbolBits) {
           let value = 0;
           for (const bitIndex of bitIndexes) value = value * 2 + readBit(message, bitIndex);
-          const symbol = symbols[value] ?? symbols[0];
+          const symbol = section.symbols[value] ?? section.symbols[0];
           timings.push(symbol[0], symbol[1]);
         }
         timings.push(...section.footer, section.gapUs);
