@@ -54,7 +54,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await openTab(page, 'Schedules');
       await expect(getButton(page, 'Cancel timer: Turn off Fan')).toBeVisible();
       await expectAccessible(page);
-      await page.getByText('Morning').click();
+      await page.getByText('Morning', { exact: true }).click();
       await expectAccessible(page);
       await getButton(page, 'Back').click();
 

@@ -1,7 +1,7 @@
 import { sceneSchema, type Scene, type SceneInput, type SceneRun } from '@hearthbeam/contract';
 import { z } from 'zod';
 import { getPollDelayMs, listSettledSteps } from '../../domain/automation/scenes';
-import { upsertById } from '../../domain/automation/upsert-by-id';
+import { reconcileById, upsertById } from '../../domain/automation/list-updates';
 import * as scenesService from '../../infrastructure/services/scenes.service';
 import { createResourceStore } from './create-resource-store';
 import { createUserStore } from './create-user-store';
@@ -12,12 +12,9 @@ export const useScenesStore = createResourceStore({
   schema: z.array(sceneSchema),
   load: scenesService.listScenes,
   invalidatedBy: 'scenes',
-  // Each step of a run reloads the list. Unchanged scenes keep their identity and do not re-render.
-  reconcile: (current, loaded) =>
-    loaded.map(scene => {
-      const known = current.find(({ id }) => id === scene.id);
-      return known && JSON.stringify(known) === JSON.stringify(scene) ? known : scene;
-    }),
+  reconcile: reconcileById,
+  // Each step of a run invalidates the list, and back-to-back loads would delay a tap on Stop.
+  reloadDelayMs: 400,
 });
 
 /** Whether a request to run the scene is in flight, by scene id. */
@@ -90,7 +87,7 @@ async function pollRuns(): Promise<void> {
   const previousCount = countSettledSteps();
   await useScenesStore.getState().refresh();
   // A result that only polling found means that the appliance's live state was missed too.
-  if (countSettledSteps() !== previousCount) await useHomesStore.getState().refresh();
+  if (countSettledSteps() > previousCount) await useHomesStore.getState().refresh();
 }
 
 let pollTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,7 +1,7 @@
 import { scheduleSchema, type Schedule, type ScheduleInput } from '@hearthbeam/contract';
 import { z } from 'zod';
 import { isOffTimerFor } from '../../domain/automation/schedules';
-import { upsertById } from '../../domain/automation/upsert-by-id';
+import { reconcileById, upsertById } from '../../domain/automation/list-updates';
 import * as schedulesService from '../../infrastructure/services/schedules.service';
 import { createResourceStore } from './create-resource-store';
 
@@ -11,6 +11,7 @@ export const useSchedulesStore = createResourceStore({
   schema: z.array(scheduleSchema),
   load: schedulesService.listSchedules,
   invalidatedBy: 'schedules',
+  reconcile: reconcileById,
 });
 
 export function useSchedule(scheduleId: string | undefined): Schedule | undefined {

@@ -45,7 +45,6 @@ function RunProgress({ run, step }: { run: SceneRun; step: SceneRunStep }): Reac
       figure={remainingMs > 0 ? `Next in ${formatCountdown(remainingMs)}` : 'Sending…'}
       action={{
         label: 'Stop',
-        icon: 'stop',
         loading: isStopping || run.status === 'stopped',
         disabled: isOffline,
         onPress: stopRun,

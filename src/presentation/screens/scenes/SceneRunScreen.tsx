@@ -1,5 +1,5 @@
-import type { Scene } from '@hearthbeam/contract';
-import type { ReactElement } from 'react';
+import type { Scene, SceneRunStep } from '@hearthbeam/contract';
+import { memo, type ReactElement } from 'react';
 import { getDisplayedRun } from '../../../domain/automation/scenes';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -58,21 +58,25 @@ function SceneRunContent({ scene, onEdit }: { scene: Scene; onEdit: () => void }
       <RunSummary scene={scene} run={run} isStarting={isStarting} />
       <Section title="Actions">
         {run
-          ? run.steps.map((step, index) => (
-              <ActionCard
-                key={index}
-                action={step}
-                accessory={<RunStatusChip status={step.status} />}
-              >
-                {step.error ? (
-                  <Text variant="label" color="error">
-                    {step.error}
-                  </Text>
-                ) : null}
-              </ActionCard>
-            ))
+          ? run.steps.map((step, index) => <StepCard key={index} step={step} />)
           : scene.actions.map((action, index) => <ActionCard key={index} action={action} />)}
       </Section>
     </Screen>
   );
 }
+
+/** Steps are compared by value, because each load of a run creates them anew. */
+const StepCard = memo(
+  function StepCard({ step }: { step: SceneRunStep }): ReactElement {
+    return (
+      <ActionCard action={step} accessory={<RunStatusChip status={step.status} />}>
+        {step.error ? (
+          <Text variant="label" color="error">
+            {step.error}
+          </Text>
+        ) : null}
+      </ActionCard>
+    );
+  },
+  (previous, next) => JSON.stringify(previous.step) === JSON.stringify(next.step),
+);

@@ -7,7 +7,7 @@ import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { TileGrid } from '../../components/TileGrid';
 import { Touchable } from '../../components/Touchable';
-import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { createThemedStyles, RADIUS } from '../../theme';
 
 const PRESET_MINUTES = [15, 30, 45, 60, 120, 180, 240, 480];
 

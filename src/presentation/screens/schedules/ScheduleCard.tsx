@@ -1,5 +1,6 @@
 import type { Schedule } from '@hearthbeam/contract';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   describeDays,
@@ -14,6 +15,8 @@ import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOptimisticValue } from '../../hooks/useOptimisticValue';
+import type { SchedulesStackParamList } from '../../navigation/params/schedules';
+import type { StackNavigation } from '../../navigation/types';
 import { useIsOffline } from '../../store/connection.store';
 import { updateSchedule } from '../../store/schedules.store';
 import { createThemedStyles, SPACING, TOUCH_TARGET } from '../../theme';
@@ -24,12 +27,12 @@ interface ScheduleProps {
   nowMs: number;
 }
 
-export function ScheduleCard({
+export const ScheduleCard = memo(function ScheduleCard({
   schedule,
   nowMs,
-  onPress,
-}: ScheduleProps & { onPress: () => void }): ReactElement {
+}: ScheduleProps): ReactElement {
   const { id, name, timeLocal, days, timeZone, lastRunAt, lastResult } = schedule;
+  const navigation = useNavigation<StackNavigation<SchedulesStackParamList>>();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const [isEnabled, setIsEnabled] = useOptimisticValue(schedule.enabled, enabled =>
@@ -39,7 +42,10 @@ export function ScheduleCard({
 
   return (
     <Card flush testID="schedule-card">
-      <Touchable onPress={onPress} style={styles.summary}>
+      <Touchable
+        onPress={() => navigation.navigate('ScheduleEditor', { scheduleId: id })}
+        style={styles.summary}
+      >
         <View style={styles.timing}>
           <Text variant="display" color={isEnabled ? 'text' : 'tertiary'}>
             {timeLocal}
@@ -76,7 +82,7 @@ export function ScheduleCard({
       )}
     </Card>
   );
-}
+});
 
 /** Keeps its height when the schedule is switched, so that the cards below do not move. */
 function NextRunRow({

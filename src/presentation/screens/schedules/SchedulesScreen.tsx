@@ -45,10 +45,7 @@ export function SchedulesScreen({
       <ResourceView resource={resource} skeleton={<Skeleton rowCount={3} rowHeight={140} />}>
         {schedules =>
           schedules.length > 0 ? (
-            <ScheduleList
-              schedules={schedules}
-              onOpen={scheduleId => navigation.navigate('ScheduleEditor', { scheduleId })}
-            />
+            <ScheduleList schedules={schedules} />
           ) : (
             <EmptyState
               icon="schedule"
@@ -64,12 +61,7 @@ export function SchedulesScreen({
   );
 }
 
-interface ScheduleListProps {
-  schedules: Schedule[];
-  onOpen: (scheduleId: string) => void;
-}
-
-function ScheduleList({ schedules, onOpen }: ScheduleListProps): ReactElement {
+function ScheduleList({ schedules }: { schedules: Schedule[] }): ReactElement {
   const nowMs = useNow(MINUTE_MS);
   return (
     <View style={styles.list}>
@@ -81,12 +73,7 @@ function ScheduleList({ schedules, onOpen }: ScheduleListProps): ReactElement {
           </Card>
         ))}
       {sortByTime(schedules.filter(schedule => !schedule.isTimer)).map(schedule => (
-        <ScheduleCard
-          key={schedule.id}
-          schedule={schedule}
-          nowMs={nowMs}
-          onPress={() => onOpen(schedule.id)}
-        />
+        <ScheduleCard key={schedule.id} schedule={schedule} nowMs={nowMs} />
       ))}
     </View>
   );
