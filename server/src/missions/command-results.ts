@@ -16,6 +16,7 @@ interface CommandResult {
   userId: string | null;
   sequenceNumber: string | null;
   isAdjustment: boolean | null;
+  isChange: boolean | null;
   isAcked: boolean | null;
   isAckMissing: boolean | null;
   resultState: ApplianceSettings | null;
@@ -24,6 +25,11 @@ interface CommandResult {
 /** The temperature that a restore returns to. */
 export function getStoredTempC({ mode, modeTemps }: ApplianceSettings): number | null {
   return (mode && modeTemps[mode]) ?? null;
+}
+
+/** An override came first. A mission that has only just started stays pending, and is sent again. */
+function isSkippedChange({ isChange, isAcked, resultState }: CommandResult): boolean {
+  return Boolean(isChange && isAcked && !resultState?.mission);
 }
 
 function getUnitStatus({ isAcked, isAckMissing, resultState }: CommandResult): MissionUnitStatus {
@@ -40,6 +46,7 @@ export async function recordCommandResults(
     select adjustment.appliance_id, due_at, unconfirmed_sequence_number,
       user_id, sequence_number, result_state,
       params->>'adjustment' is not null as is_adjustment,
+      params->'isChange' as is_change,
       status = 'acked' as is_acked,
       sent_at is not null and error = ${COMMAND_ERRORS.noResponse} as is_ack_missing
     from mission_adjustments adjustment left join commands on commands.id = command_id
@@ -52,7 +59,7 @@ export async function recordCommandResults(
     'missionUnits',
     'applianceId',
     results
-      .filter(result => result.isAdjustment)
+      .filter(result => result.isAdjustment && !isSkippedChange(result))
       .map(result => ({
         applianceId: result.applianceId,
         status: getUnitStatus(result),

@@ -25,7 +25,7 @@ function formatUnitNames(names: readonly string[]): string {
 }
 
 function formatAdjustment({ offsetC, endAt }: Mission, timeZone: string): string {
-  return `will ease off by ${offsetC} °C until ${formatLocalTime(endAt, timeZone)}`;
+  return `will ease off by ${offsetC}\u00a0°C until ${formatLocalTime(endAt, timeZone)}`;
 }
 
 export function createReminderNotice(
@@ -68,7 +68,9 @@ export function createRestoreFailureNotice(
   now: Date,
 ): NoticeRequest {
   const advice =
-    unit.storedTempC === null ? 'Check its temperature' : `Set it back to ${unit.storedTempC} °C`;
+    unit.storedTempC === null
+      ? 'Check its temperature'
+      : `Set it back to ${unit.storedTempC}\u00a0°C`;
   return {
     ...MISSION_NOTICE,
     userId: unit.ownerId,

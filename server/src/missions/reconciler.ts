@@ -126,7 +126,7 @@ export async function reconcileUnits(engine: Engine, transaction: Transaction): 
     transaction,
     selectUnits('send').map(unit => ({
       action: 'mission',
-      params: { adjustment: getDesiredAdjustment(unit) },
+      params: { adjustment: getDesiredAdjustment(unit), isChange: unit.settings.mission !== null },
       applianceId: unit.applianceId,
       userId: unit.ownerId,
       origin: 'mission',

@@ -66,7 +66,7 @@ test('a notice names the units that are on', async () => {
     {
       topic: 'missions',
       link: 'missions',
-      body: 'Bedroom and 書斎 will ease off by 2 °C until 16:10. You can opt out in Missions.',
+      body: 'Bedroom and 書斎 will ease off by 2\u00a0°C until 16:10. You can opt out in Missions.',
     },
   ]);
 });

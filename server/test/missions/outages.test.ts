@@ -123,7 +123,7 @@ describe('a restore', () => {
       {
         topic: 'missions',
         title: "Couldn't restore Bedroom",
-        body: expect.stringContaining('24 °C'),
+        body: expect.stringContaining('24\u00a0°C'),
       },
     ]);
   });

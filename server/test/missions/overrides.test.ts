@@ -137,18 +137,30 @@ test('an override does not count against a later event', async () => {
   ]);
 });
 
-test('an override wins over a change of offset that is queued behind it', async () => {
-  const { id } = await startEvent(home);
+/** Overrides the unit to 21 °C, and announces `event` before the hub acknowledges that. */
+async function announceBehindOverride(event: Parameters<typeof announceEvent>[1]) {
   home.hub.ackMode = 'hold';
   await home.owner.postCommand(home.ac, { action: 'set', params: { setTempC: 21 } });
   await home.waitForFrameCount(2);
-  await announceEvent(environment, { id, startMinute: 0, offsetC: 3 });
+  await announceEvent(environment, event);
   await environment.clock.tick();
 
   home.hub.ackMode = 'send';
   home.hub.releaseHeldAcks();
   await waitUntilIdle(environment);
+}
 
-  expect(home.sentTemperatures.at(-1)).toBe(21);
+test('a change of offset that is queued behind an override transmits nothing', async () => {
+  const { id } = await startEvent(home);
+  await announceBehindOverride({ id, startMinute: 0, offsetC: 3 });
+
+  expect(home.sentTemperatures).toEqual([26, 21]);
   expect(await home.getState()).toMatchObject({ setTempC: 21, mission: null });
+});
+
+test('an event that starts behind an override applies only its own offset', async () => {
+  await startEvent(home);
+  await announceBehindOverride({ startMinute: 0, offsetC: 1 });
+
+  expect(home.sentTemperatures).toEqual([26, 21, 22]);
 });

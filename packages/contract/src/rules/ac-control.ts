@@ -95,9 +95,9 @@ export function planAcSettings(
 export function planMissionAdjustment(
   ac: AcCapabilities,
   current: ApplianceSettings,
-  adjustment: MissionAdjustment | null,
+  { adjustment, isChange }: { adjustment: MissionAdjustment | null; isChange?: boolean },
 ): CommandPlan {
-  const canJoin = current.power && current.setTempC !== null;
+  const canJoin = !isChange && current.power && current.setTempC !== null;
   if (adjustment && !current.mission && !canJoin) {
     return { transmissions: [], settings: current, note: 'Skipped' };
   }

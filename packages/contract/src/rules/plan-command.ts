@@ -36,6 +36,6 @@ export function planCommand(
     case 'mark':
       return { transmissions: [], settings: { ...current, power: command.params.power } };
     case 'mission':
-      return ac && planMissionAdjustment(ac, current, command.params.adjustment);
+      return ac && planMissionAdjustment(ac, current, command.params);
   }
 }

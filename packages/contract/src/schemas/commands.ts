@@ -34,7 +34,11 @@ const markAction = z.object({
 /** Issued only by the server. A null `adjustment` restores the stored temperature. */
 const missionAction = z.object({
   action: z.literal('mission'),
-  params: z.object({ adjustment: missionAdjustmentSchema.nullable() }),
+  params: z.object({
+    adjustment: missionAdjustmentSchema.nullable(),
+    /** `adjustment` replaces an applied one, so it is skipped if an override has ended that one. */
+    isChange: z.boolean().optional(),
+  }),
 });
 
 const userActionSchema = z.discriminatedUnion('action', [
