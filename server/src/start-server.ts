@@ -6,8 +6,7 @@ import { startAutomation } from './automation';
 import { startCodes } from './codes';
 import { startCommandService } from './commands/command-service';
 import type { ServerContext } from './context';
-import { connectDatabase } from './db/database';
-import { migrateDatabase } from './db/migrate';
+import { openDatabase } from './db/open-database';
 import { ReplicaBus } from './db/replica-bus';
 import type { Transaction } from './db/transaction';
 import { startGateway } from './gateway/gateway';
@@ -47,16 +46,15 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const http = createHttpServer(settings);
   const { log } = http;
-  const { db, pool } = connectDatabase(settings.DATABASE_URL, error =>
+  const { db, pool } = await openDatabase(settings.DATABASE_URL, error =>
     log.warn({ err: error }, 'Database connection failed'),
   );
-  await migrateDatabase(db);
   const bus = new ReplicaBus(settings.DATABASE_URL, log);
   await bus.connect();
   const tasks = createPeriodicTasks(clock, log);
   const authenticator = createAuthenticator({ db, clock, bus });
-  const api = createApi(http, authenticator.authenticate);
-  const live = createLiveEvents(http, bus, authenticator.authenticate);
+  const api = createApi(http, clock, authenticator.authenticate);
+  const live = createLiveEvents(http, { db, clock, bus, tasks }, authenticator.authenticate);
   const context: ServerContext = { settings, clock, log, db, pool, api, bus, live, tasks };
 
   const jobs = await startJobQueues(context);

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@hearthbeam/contract';
 import type { ServerContext } from '../context';
 import type { Authenticate, Caller } from '../http/api';
+import { createBatcher } from '../runtime/batcher';
 import { addMilliseconds } from '../runtime/clock';
 import { hashSecret } from './hash-secret';
 
@@ -35,13 +36,20 @@ export function createAuthenticator({
     };
   }
 
-  async function loadCaller(token: string, now: Date): Promise<Caller | null> {
-    const session = await db
+  // Batched, so that a flood of unknown tokens occupies one pooled connection at most.
+  const findSession = createBatcher(async (tokenHashes: string[]) => {
+    const sessions = await db
       .selectFrom('sessions')
-      .select(['id', 'userId', 'lastUsedAt'])
-      .where('tokenHash', '=', hashSecret(token))
-      .where('lastUsedAt', '>', addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS))
-      .executeTakeFirst();
+      .select(['id', 'userId', 'tokenHash', 'lastUsedAt'])
+      .where('tokenHash', 'in', tokenHashes)
+      .where('lastUsedAt', '>', addMilliseconds(clock.now(), -SESSION_IDLE_TIMEOUT_MS))
+      .execute();
+    const sessionsByTokenHash = new Map(sessions.map(session => [session.tokenHash, session]));
+    return tokenHashes.map(tokenHash => sessionsByTokenHash.get(tokenHash));
+  });
+
+  async function loadCaller(token: string, now: Date): Promise<Caller | null> {
+    const session = await findSession(hashSecret(token));
     if (!session) return null;
     if (addMilliseconds(session.lastUsedAt, LAST_USED_RESOLUTION_MS) <= now)
       await db

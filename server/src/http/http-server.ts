@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 import { ApiError } from './api-error';
-import { sendError } from './error-handler';
+import { sendError, sendProtocolError } from './error-handler';
 
 const MAX_BODY_BYTES = 512 * 1024;
 
@@ -12,8 +12,11 @@ export function createHttpServer(settings: Settings): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
+    // Frees the response of a client that has stopped reading.
+    connectionTimeout: 120_000,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     frameworkErrors: sendError,
+    clientErrorHandler: sendProtocolError,
   });
   if (settings.CORS_ORIGINS.length > 0) {
     void http.register(cors, {

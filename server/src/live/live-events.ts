@@ -1,8 +1,20 @@
-import { LIVE_EVENTS_NAME, type LiveEvent, type LiveResource } from '@hearthbeam/contract';
+import {
+  LIVE_EVENTS_NAME,
+  SECOND_MS,
+  type LiveEvent,
+  type LiveResource,
+} from '@hearthbeam/contract';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import { Server, type DefaultEventsMap } from 'socket.io';
-import type { ReplicaBus } from '../db/replica-bus';
+import type { ServerContext } from '../context';
 import type { Authenticate, Caller } from '../http/api';
+import { limitConnections } from './connection-limits';
+
+const MAX_SOCKETS_PER_USER = 20;
+const MAX_MESSAGE_BYTES = 1024;
+const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
+const SESSION_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Events to signed-in phones, whichever replica they are connected to. Call these after commit. */
 export interface LiveEvents {
@@ -18,7 +30,7 @@ interface ServerToClientEvents {
 
 export function createLiveEvents(
   http: FastifyInstance,
-  bus: ReplicaBus,
+  { db, clock, bus, tasks }: Pick<ServerContext, 'db' | 'clock' | 'bus' | 'tasks'>,
   authenticate: Authenticate,
 ): LiveEvents {
   const io = new Server<DefaultEventsMap, ServerToClientEvents, DefaultEventsMap, Caller>(
@@ -26,9 +38,11 @@ export function createLiveEvents(
     {
       transports: ['websocket'],
       serveClient: false,
-      maxHttpBufferSize: 1024,
+      maxHttpBufferSize: MAX_MESSAGE_BYTES,
+      connectTimeout: HANDSHAKE_TIMEOUT_MS,
     },
   );
+  limitConnections(io.engine, clock);
   const eventTopic = bus.openTopic<[userId: string, event: LiveEvent]>('live-event');
   const broadcastTopic = bus.openTopic<LiveEvent>('live-broadcast');
   const sessionEndTopic = bus.openTopic<string>('live-session-end');
@@ -38,6 +52,21 @@ export function createLiveEvents(
     for (const [userId, events] of pendingEventsByUserId)
       io.to(userId).emit(LIVE_EVENTS_NAME, events);
     pendingEventsByUserId.clear();
+  }
+
+  function disconnectSession(sessionId: string): void {
+    io.in(sessionId).disconnectSockets(true);
+  }
+
+  /** Finds the sign-outs whose announcement was lost with its replica, or overlapped a handshake. */
+  async function disconnectEndedSessions(): Promise<void> {
+    const sessionIds = Array.from(io.sockets.sockets.values(), socket => socket.data.sessionId);
+    if (sessionIds.length === 0) return;
+    const { rows } = await sql<{ id: string }>`
+      select id from unnest(${sessionIds}::text[]) as connected (id)
+      where not exists (select from sessions where sessions.id = connected.id)
+    `.execute(db);
+    for (const { id } of rows) disconnectSession(id);
   }
 
   io.use((socket, next) => {
@@ -51,7 +80,12 @@ export function createLiveEvents(
       () => next(new Error('unavailable')),
     );
   });
-  io.on('connection', socket => void socket.join([socket.data.userId, socket.data.sessionId]));
+  io.on('connection', socket => {
+    const { userId, sessionId } = socket.data;
+    const socketCount = io.sockets.adapter.rooms.get(userId)?.size ?? 0;
+    if (socketCount < MAX_SOCKETS_PER_USER) void socket.join([userId, sessionId]);
+    else socket.disconnect(true);
+  });
 
   eventTopic.subscribe(([userId, event]) => {
     if (!io.sockets.adapter.rooms.has(userId)) return;
@@ -61,7 +95,8 @@ export function createLiveEvents(
     pendingEventsByUserId.set(userId, events);
   });
   broadcastTopic.subscribe(event => io.emit(LIVE_EVENTS_NAME, [event]));
-  sessionEndTopic.subscribe(sessionId => io.in(sessionId).disconnectSockets(true));
+  sessionEndTopic.subscribe(disconnectSession);
+  tasks.add('disconnect-ended-sessions', disconnectEndedSessions, SESSION_CHECK_INTERVAL_MS);
   // Events and sign-outs may have been missed. Each phone reconnects, authenticates and refetches.
   bus.onReconnect(() => io.sockets.sockets.forEach(socket => socket.conn.close()));
   http.addHook('preClose', done => {
