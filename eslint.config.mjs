@@ -55,7 +55,7 @@ const MISSING_ON_PHONES = {
 };
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'dist', '.dev', 'test-results', '**/node_modules']),
+  globalIgnores(['android', 'ios', 'dist', 'test-results', '**/node_modules']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -6,6 +6,8 @@ import { StartupError } from './startup-error';
 /** The server's database, which also holds the bench's hubs so that neither outlives the other. */
 export interface DevDatabase {
   url: string;
+  /** True when the database had no tables before this run. */
+  wasEmpty: boolean;
   /** Undefined until the first `saveHubs`, which marks the database as furnished. */
   savedHubs: HubRecord[] | undefined;
   saveHubs(hubs: HubRecord[]): Promise<void>;
@@ -28,19 +30,21 @@ async function connectDevDatabase(name: string): Promise<DevDatabase> {
   pool.on('error', error => console.error(`Lost the connection to PostgreSQL: ${error.message}`));
 
   const status = await pool
-    .query<{ hasLock: boolean; isForeign: boolean }>(
+    .query<{ hasLock: boolean; hasTables: boolean; hasBenchState: boolean }>(
       `select pg_try_advisory_lock(hashtext('dev stack')) as "hasLock",
-         to_regclass('bench.state') is null and exists (select from pg_stat_user_tables) as "isForeign"`,
+         exists (select from pg_stat_user_tables) as "hasTables",
+         to_regclass('bench.state') is not null as "hasBenchState"`,
     )
     .catch(rejectWithAdvice);
   if (!status.rows[0]?.hasLock) {
     throw new StartupError(
-      `Another "npm run dev" is using database ${name}. Stop it, or set DEV_DATABASE to another name.`,
+      `Another "npm run dev" is using database ${name}. Stop it, or name another database in DATABASE_URL.`,
     );
   }
-  if (status.rows[0].isForeign) {
+  const { hasTables, hasBenchState } = status.rows[0];
+  if (hasTables && !hasBenchState) {
     throw new StartupError(
-      `Database ${name} was not created by "npm run dev". Set DEV_DATABASE to an unused name.`,
+      `Database ${name} was not created by "npm run dev". Name an empty or new database in DATABASE_URL.`,
     );
   }
   await pool.query(`
@@ -52,6 +56,7 @@ async function connectDevDatabase(name: string): Promise<DevDatabase> {
 
   return {
     url,
+    wasEmpty: !hasTables,
     savedHubs: saved.rows[0]?.hubs,
     async saveHubs(hubs) {
       await pool.query(
@@ -67,7 +72,7 @@ async function connectDevDatabase(name: string): Promise<DevDatabase> {
 export async function openDevDatabase(name: string, shouldReset: boolean): Promise<DevDatabase> {
   if (await hasDatabase(name).catch(rejectWithAdvice)) {
     const database = await connectDevDatabase(name);
-    if (database.savedHubs && !shouldReset) return database;
+    if (database.wasEmpty || (database.savedHubs && !shouldReset)) return database;
     await database.close();
     await dropDatabase(name);
   }

@@ -11,10 +11,10 @@ const devSettingsSchema = z.object({
   DEV_APP_PORT: portSchema.default(5173),
   DEV_API_PORT: portSchema.default(4000),
   DEV_HUB_PORT: portSchema.default(18_830),
-  DEV_DATABASE: z
+  DATABASE_URL: z
     .string()
-    .regex(/^\w{1,63}$/, 'Expected 1 to 63 letters, digits or underscores')
-    .default('hearthbeam_dev'),
+    .refine(url => url === '' || URL.canParse(url), 'Expected a postgresql:// URL')
+    .optional(),
 });
 type DevSettings = z.infer<typeof devSettingsSchema>;
 
@@ -39,4 +39,10 @@ export async function assertPortsAreFree(settings: DevSettings): Promise<void> {
     }
   }
   if (problems.length > 0) throw new StartupError(problems.join('\n'));
+}
+
+/** The database named in `DATABASE_URL`, unless that is PostgreSQL's maintenance database. */
+export function getDevDatabaseName({ DATABASE_URL }: DevSettings): string {
+  const name = DATABASE_URL ? decodeURI(new URL(DATABASE_URL).pathname.slice(1)) : '';
+  return name === '' || name === 'postgres' ? 'hearthbeam_dev' : name;
 }

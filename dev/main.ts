@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { createServer } from 'vite';
 import { attachBenchSocket } from './bench/bench-socket';
 import { openDevDatabase } from './dev-database';
-import { assertPortsAreFree, readDevSettings } from './dev-settings';
+import { assertPortsAreFree, getDevDatabaseName, readDevSettings } from './dev-settings';
 import { furnishHome, HISTORY_LENGTH_MS } from './home/furnished-home';
 import { startStack } from './stack';
 import { StartupError } from './startup-error';
@@ -20,9 +20,10 @@ async function startDevelopment(args: string[]): Promise<() => Promise<void>> {
   }
   const settings = readDevSettings();
   await assertPortsAreFree(settings);
-  const database = await openDevDatabase(settings.DEV_DATABASE, args.includes('--reset'));
+  const databaseName = getDevDatabaseName(settings);
+  const database = await openDevDatabase(databaseName, args.includes('--reset'));
   const { savedHubs } = database;
-  if (!savedHubs) console.log(`Furnishing a home in database ${settings.DEV_DATABASE}…`);
+  if (!savedHubs) console.log(`Furnishing a home in database ${databaseName}…`);
 
   const stack = await startStack({
     databaseUrl: database.url,

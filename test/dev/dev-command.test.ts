@@ -5,7 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { APPLIANCE_TYPES, routes } from '@hearthbeam/contract';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiClient } from '../../dev/api-client';
-import { createDatabase, dropDatabase, runQuery } from '../../dev/database';
+import { createDatabase, dropDatabase, getDatabaseUrl, runQuery } from '../../dev/database';
 import { TEST_LOGINS } from '../../dev/test-logins';
 
 const STARTUP_TIMEOUT_MS = 55_000;
@@ -20,14 +20,18 @@ async function occupyPort() {
   };
 }
 
-async function createSettings() {
+function createDatabaseName() {
+  return `hearthbeam_test_${randomBytes(6).toString('hex')}`;
+}
+
+async function createSettings(databaseName = createDatabaseName()) {
   const [app, api, hub] = await Promise.all([occupyPort(), occupyPort(), occupyPort()]);
   for (const { release } of [app, api, hub]) release();
   return {
     DEV_APP_PORT: app.port,
     DEV_API_PORT: api.port,
     DEV_HUB_PORT: hub.port,
-    DEV_DATABASE: `hearthbeam_test_${randomBytes(6).toString('hex')}`,
+    DATABASE_URL: getDatabaseUrl(databaseName),
   };
 }
 
@@ -64,19 +68,20 @@ function runDevCommand(settings: Record<string, string>, args: string[] = []) {
 }
 
 describe('a running dev stack', () => {
+  const databaseName = createDatabaseName();
   let settings: Awaited<ReturnType<typeof createSettings>>;
   let run: ReturnType<typeof runDevCommand>;
   let owner: ApiClient;
 
   beforeAll(async () => {
-    settings = await createSettings();
+    settings = await createSettings(databaseName);
     run = runDevCommand(settings);
     owner = await run.signIn(TEST_LOGINS.owner);
   });
 
   afterAll(async () => {
     await run.interrupt();
-    await dropDatabase(settings.DEV_DATABASE);
+    await dropDatabase(databaseName);
   });
 
   test('furnishes a home with an appliance of every type', async () => {
@@ -93,8 +98,7 @@ describe('a running dev stack', () => {
   });
 
   test('keeps its database when a second run asks to reset it', async () => {
-    const { DEV_DATABASE } = settings;
-    const second = runDevCommand({ ...(await createSettings()), DEV_DATABASE }, ['--reset']);
+    const second = runDevCommand(await createSettings(databaseName), ['--reset']);
     expect((await second.result).output).toContain('Another "npm run dev" is using');
     expect((await owner.call(routes.listScenes)).scenes).toHaveLength(3);
   });
@@ -135,9 +139,10 @@ test('an unreachable PostgreSQL gets advice and no stack trace', async () => {
 });
 
 test('a database that holds other tables is never reset', async () => {
-  const settings = await createSettings();
-  const databaseUrl = await createDatabase(settings.DEV_DATABASE);
-  onTestFinished(() => dropDatabase(settings.DEV_DATABASE));
+  const databaseName = createDatabaseName();
+  const settings = await createSettings(databaseName);
+  const databaseUrl = await createDatabase(databaseName);
+  onTestFinished(() => dropDatabase(databaseName));
   await runQuery(databaseUrl, 'create table orders as select 1 as id');
 
   const { output } = await runDevCommand(settings, ['--reset']).result;
