@@ -5,7 +5,7 @@ import { groupBy, uniqueBy } from './collections';
 import { createKeyLibrary } from './keys/key-library';
 import { parseKeySetId } from './keys/key-set';
 import { loadBundledRows } from './keys/tables';
-import { RELATED_BRANDS } from './keys/tables/related-brands';
+import { listBrandRelations } from './keys/tables/related-brands';
 import type { AcMatch, Candidate, KeyMatch, TypeLibrary } from './types';
 
 const CANDIDATE_COUNT = 5;
@@ -62,7 +62,7 @@ function createTypeLibrary(type: ApplianceType, imported: readonly ImportedCodeS
     const keySet = parseKeySetId(codeSet);
     return keySet ? { keySet, remoteCounts: new Map([[brand, IMPORTED_SET_WEIGHT]]) } : [];
   });
-  return createKeyLibrary([...loadBundledRows(type), ...importedRows], RELATED_BRANDS[type] ?? {});
+  return createKeyLibrary([...loadBundledRows(type), ...importedRows], listBrandRelations(type));
 }
 
 /** Returns the bundled code sets joined with `imported`. Each type is indexed on first use. */

@@ -75,6 +75,9 @@ describe('brands', () => {
     ['Harman Kardon', 'ＨＡＲＭＡＮ　ＫＡＲＤＯＮ'],
     ['Bowers & Wilkins', 'bowers and wilkins'],
     ['Onkyo', 'Onkyō'],
+    ['Yamaha', 'Yamaja'],
+    ['Edifier', 'Edifier R1280DB'],
+    ['JBL', 'JBL Bar 5.1'],
   ])('%s can be typed as "%s"', (brand, typedBrand) => {
     expect(listCandidates('speaker', typedBrand)).toEqual(listCandidates('speaker', brand));
     expect(listCandidates('speaker', typedBrand)).not.toEqual(
@@ -88,6 +91,13 @@ describe('brands', () => {
 
   test("a reseller's first candidate is its maker's", () => {
     expect(listCandidates('tv', 'Finlux')[0].codeSet).toMatch(/^keys:power=rc5\.01\.0c,/);
+  });
+
+  test("a store brand gets the sets of its market's other store brands", () => {
+    const [{ codeSet }] = listCandidates('tv', 'Soniq');
+    const listCodeSets = brand => listCandidates('tv', brand).map(candidate => candidate.codeSet);
+    expect(listCodeSets('Veon')).toContain(codeSet);
+    expect(listCodeSets('No such brand')).not.toContain(codeSet);
   });
 });
 
@@ -106,6 +116,28 @@ describe('one press', () => {
   test('at an unknown address gets a known keypad layout at that address', () => {
     const [match] = identifyFrame('tv', renderKey('keys:power=rc5.1e.0c', 'power', 0)!.timings);
     expect(match.codeSet).toMatch(/^keys:power=rc5\.1e\.0c,volumeUp=10,/);
+  });
+
+  test("of an unknown key at a known address gets that address's set, with the key as power", () => {
+    const [match] = identifyFrame(
+      'tv',
+      renderKey('keys:power=samsung.707.f1', 'power', 0)!.timings,
+    );
+    expect(match.codeSet).toMatch(/^keys:power=samsung\.707\.f1,volumeUp=07,/);
+  });
+
+  test('of a known volume key is not taken for power', () => {
+    const matches = identifyFrame(
+      'tv',
+      renderKey('keys:volumeUp=samsung.707.07', 'volumeUp', 0)!.timings,
+    );
+    expect(matches[0].key).toBe('volumeUp');
+    expect(matches.map(match => match.key)).not.toContain('power');
+  });
+
+  test('offers a set without a second key after those that can be tested', () => {
+    const matches = identifyFrame('light', buildNecTimings('00ff629d'), 'QTX');
+    expect(getTestKeys(matches[0].codeSet).secondKey).toBe('brightnessDown');
   });
 
   test("of another type's remote finds nothing", () => {

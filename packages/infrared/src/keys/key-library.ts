@@ -1,5 +1,5 @@
 import type { KeyRole } from '@hearthbeam/contract';
-import { normalizeBrand } from '../brands';
+import { createBrandMatcher, normalizeBrand } from '../brands';
 import { groupBy, sumBy, uniqueBy } from '../collections';
 import type { Candidate, KeyMatch, TypeLibrary } from '../types';
 import { decodeKeyCodes } from './decode';
@@ -12,11 +12,12 @@ import {
   listKeys,
   type KeySet,
 } from './key-set';
-import type { KeyCode } from './protocol';
+import { isSameKeyCode, type KeyCode } from './protocol';
+import type { BrandRelation } from './tables/related-brands';
 import type { TableRow } from './tables/table';
 
-/** What a related maker's sets, and all brands' sets, weigh against one remote of the brand itself. */
-const MAKER_WEIGHT = 0.8;
+/** What the sets of one relation, and all brands' sets, weigh against one remote of the brand itself. */
+const RELATION_WEIGHT = 0.8;
 const ALL_BRANDS_WEIGHT = 2;
 
 interface DescribedSet extends Candidate {
@@ -33,6 +34,11 @@ interface RankedSet extends DescribedSet {
   remoteCounts: Map<string, number>;
   /** How many brands use the set. This predicts the set of a brand that the library lacks. */
   brandCount: number;
+}
+
+interface SetMatch extends DescribedSet {
+  /** The role of the heard key. */
+  role: KeyRole;
 }
 
 function describeSet(keySet: KeySet): DescribedSet | null {
@@ -62,6 +68,10 @@ function createRankedSet({ keySet, remoteCounts }: TableRow): RankedSet | null {
   };
 }
 
+function countRemotes(set: RankedSet, normalizedBrand: string): number {
+  return set.remoteCounts.get(normalizedBrand) ?? 0;
+}
+
 /**
  * Makers reuse one keypad layout under many addresses. Returns the keys of `keySet` that share the
  * address of `powerCode`, moved to `address`; or null if no second key is left to confirm the guess.
@@ -76,8 +86,17 @@ function moveToAddress(keySet: KeySet, powerCode: KeyCode, address: number): Des
   return findSecondKey(moved) ? describeSet(moved) : null;
 }
 
+/** Models that share an address may differ only in power. Returns null for discrete on or off codes. */
+function replacePowerToggle(keySet: KeySet, power: KeyCode): DescribedSet | null {
+  return keySet.powerOn || keySet.powerOff ? null : describeSet({ ...keySet, power });
+}
+
 function formatCommand({ protocol, command }: KeyCode): string {
   return `${protocol.name}.${command}`;
+}
+
+function formatAddress({ protocol, address }: KeyCode): string {
+  return `${protocol.name}.${address}`;
 }
 
 function sortByScore<Item>(items: readonly Item[], getScore: (item: Item) => number): Item[] {
@@ -88,41 +107,43 @@ function sortByScore<Item>(items: readonly Item[], getScore: (item: Item) => num
 }
 
 /** A set without a second key is accepted untested, which would hide the sets after it. */
-function sortTestableFirst(sets: readonly DescribedSet[]): DescribedSet[] {
+function sortTestableFirst<Item extends DescribedSet>(sets: readonly Item[]): Item[] {
   return sortByScore(sets, set => Number(set.hasSecondKey));
 }
 
-/** `relatedBrands` maps each maker to a comma-separated list of brands that sell its appliances. */
 export function createKeyLibrary(
   rows: readonly TableRow[],
-  relatedBrands: Record<string, string>,
+  relations: readonly BrandRelation[],
 ): TypeLibrary {
   const sets = rows.flatMap(row => createRankedSet(row) ?? []);
   const totalBrandCount = sumBy(sets, set => set.brandCount);
-  const relations = Object.entries(relatedBrands).flatMap(([maker, brands]) =>
-    brands.split(',').map(brand => ({ brand: brand.trim(), maker: normalizeBrand(maker) })),
-  );
   const relationsByBrand = groupBy(relations, ({ brand }) => normalizeBrand(brand));
+  const brands = [
+    ...rows.flatMap(row => [...row.remoteCounts.keys()]),
+    ...relations.map(({ brand }) => brand),
+  ].filter(brand => brand !== '');
+  const matchBrand = createBrandMatcher(brands.map(normalizeBrand));
   const keysByCommand = groupBy(
     sets.flatMap(set => listKeys(set.keySet).map(key => ({ set, ...key }))),
     ({ code }) => formatCommand(code),
   );
+  const setsByAddress = groupBy(sets, ({ keySet }) => {
+    const secondKey = findSecondKey(keySet);
+    return secondKey ? formatAddress(secondKey.code) : '';
+  });
 
   function createScorer(brandName: string): (set: RankedSet) => number {
-    const brand = normalizeBrand(brandName);
-    const countRemotes = (set: RankedSet, name: string): number => set.remoteCounts.get(name) ?? 0;
-    const makers = (relationsByBrand.get(brand) ?? []).map(({ maker }) => ({
-      maker,
-      weight:
-        MAKER_WEIGHT /
-        Math.max(
-          1,
-          sumBy(sets, set => countRemotes(set, maker)),
-        ),
-    }));
+    const brand = matchBrand(brandName);
+    const relatedScorers = (relationsByBrand.get(brand) ?? []).map(({ sourceBrands }) => {
+      const names = sourceBrands.map(normalizeBrand);
+      const countRelated = (set: RankedSet): number =>
+        sumBy(names, name => countRemotes(set, name));
+      const weight = RELATION_WEIGHT / Math.max(1, sumBy(sets, countRelated));
+      return (set: RankedSet) => weight * countRelated(set);
+    });
     return set =>
       countRemotes(set, brand) +
-      sumBy(makers, ({ maker, weight }) => weight * countRemotes(set, maker)) +
+      sumBy(relatedScorers, getRelatedScore => getRelatedScore(set)) +
       (ALL_BRANDS_WEIGHT * set.brandCount) / totalBrandCount;
   }
 
@@ -143,29 +164,38 @@ export function createKeyLibrary(
 
   function identify(timings: readonly number[], brand: string): KeyMatch[] {
     const getScore = createScorer(brand);
-    const powerMatches: { set: DescribedSet; role: KeyRole }[] = [];
-    const otherMatches: typeof powerMatches = [];
-    const guesses: typeof powerMatches = [];
+    const powerMatches: SetMatch[] = [];
+    const otherMatches: SetMatch[] = [];
+    const addressGuesses: SetMatch[] = [];
+    const powerGuesses: SetMatch[] = [];
     for (const heard of decodeKeyCodes(timings)) {
       const keys = keysByCommand.get(formatCommand(heard)) ?? [];
       for (const { set, role, code } of sortByScore(keys, key => getScore(key.set))) {
         if (code.address === heard.address) {
-          (isPowerRole(role) ? powerMatches : otherMatches).push({ set, role });
+          (isPowerRole(role) ? powerMatches : otherMatches).push({ ...set, role });
         } else if (isPowerRole(role)) {
           const movedSet = moveToAddress(set.keySet, code, heard.address);
-          if (movedSet) guesses.push({ set: movedSet, role });
+          if (movedSet) addressGuesses.push({ ...movedSet, role });
         }
       }
+      for (const set of sortByScore(setsByAddress.get(formatAddress(heard)) ?? [], getScore)) {
+        const changedSet = replacePowerToggle(set.keySet, heard);
+        if (changedSet) powerGuesses.push({ ...changedSet, role: 'power' });
+      }
     }
-    return uniqueBy(
-      [...powerMatches, ...otherMatches, ...guesses],
-      ({ set }) => set.secondKeyCode,
-    ).map(({ set: { codeSet, protocol }, role }) => ({ codeSet, protocol, key: role }));
+    const exactMatches = [...sortTestableFirst(powerMatches), ...otherMatches];
+    // The second-key test cannot confirm a power guess, so a known key is never taken for power.
+    const matches = [
+      ...exactMatches,
+      ...addressGuesses,
+      ...(exactMatches.length > 0 ? [] : powerGuesses),
+    ];
+    return uniqueBy(matches, match => match.secondKeyCode).map(({ codeSet, protocol, role }) => ({
+      codeSet,
+      protocol,
+      key: role,
+    }));
   }
 
-  const brands = [
-    ...rows.flatMap(row => [...row.remoteCounts.keys()]),
-    ...relations.map(({ brand }) => brand),
-  ];
-  return { brands: brands.filter(brand => brand !== ''), groupByPowerCode, identify };
+  return { brands, groupByPowerCode, identify };
 }

@@ -3,8 +3,8 @@ import { identifyAc, renderAc } from '../../src/ac';
 import { FORMATS_BY_ID } from '../../src/ac/code-sets';
 import { COOL_24, getCodeSet, modulateMessage, WAS_OFF, WAS_ON } from './support';
 // Byte values that real remotes send, with the settings that SmartIR's and IRremoteESP8266's
-// contributors gave for them. The bytes of mitsubishi-heavy-64, olimpia and hisense-112, and the
-// settings of blue-star, daikin-200 and electrolux-32, were worked out from published layouts.
+// contributors gave for them. The bytes of funiki, hisense-112, mitsubishi-heavy-64 and olimpia, and
+// the settings of blue-star, daikin-200 and electrolux-32, were worked out from published layouts.
 // Rows are [bytes, mode or "off", °C]; `decodeOnly` rows hold a clock or key code that is not sent.
 import KNOWN_MESSAGES from './known-messages.json';
 

@@ -22,6 +22,7 @@ import { ELECTROLUX_32_FORMATS } from './electrolux-32';
 import { EUROM_FORMATS } from './eurom';
 import { FUJITSU_FORMATS } from './fujitsu';
 import { FUJITSU_64_FORMATS } from './fujitsu-64';
+import { FUNIKI_FORMATS } from './funiki';
 import { GREE_FORMATS } from './gree';
 import { HAIER_FORMATS } from './haier';
 import { HISENSE_FORMATS } from './hisense';
@@ -88,6 +89,7 @@ export const AC_FORMATS: readonly AcFormat[] = [
   ...EUROM_FORMATS,
   ...FUJITSU_FORMATS,
   ...FUJITSU_64_FORMATS,
+  ...FUNIKI_FORMATS,
   ...GREE_FORMATS,
   ...HAIER_FORMATS,
   ...HISENSE_FORMATS,

@@ -16,6 +16,13 @@ const SYMPHONY: KeyProtocol = {
   repeat: { count: 6, periodUs: 27_100 },
 };
 
+const ZEPEAL: KeyProtocol = {
+  ...SYMPHONY,
+  name: 'zepeal',
+  layout: [[2330, -3380], { field: 'address', bits: 8 }, { field: 'command', bits: 8 }, [420]],
+  repeat: { count: 5, periodUs: 40_000 },
+};
+
 /** The frame ends in a two-bit press counter. */
 function defineDysonVariant(addressBits: number, commandBits: number): KeyProtocol {
   return {
@@ -71,6 +78,7 @@ const HONEYWELL: KeyProtocol = {
 
 export const FAN_PROTOCOLS: KeyProtocol[] = [
   SYMPHONY,
+  ZEPEAL,
   { ...defineDysonVariant(7, 6), repeat: { count: 2, periodUs: 130_000 } },
   defineDysonVariant(8, 11),
   DOUBLE_16,

@@ -121,6 +121,19 @@ const SAMSUNG_36: KeyProtocol = {
   ],
 };
 
+const PROTON: KeyProtocol = {
+  name: 'proton',
+  carrierHz: 38_500,
+  symbols: SAMSUNG_36.symbols,
+  layout: [
+    [8000, -4000],
+    { field: 'address', bits: 8 },
+    [500, -4000],
+    { field: 'command', bits: 8 },
+    [500],
+  ],
+};
+
 export const NEC_FAMILY = [
   PIONEER_TWO_PART,
   NEC,
@@ -135,4 +148,5 @@ export const NEC_FAMILY = [
   SAMSUNG,
   SAMSUNG_32,
   SAMSUNG_36,
+  PROTON,
 ];

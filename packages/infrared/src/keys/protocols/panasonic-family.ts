@@ -32,6 +32,9 @@ const KASEIKYO_40: KeyProtocol = {
   repeat: KASEIKYO.repeat,
 };
 
+/** Ceiling lights, whose 40 bits have no checksum. */
+const DOSHISHA = defineKaseikyoVariant('doshisha', [{ field: 'command', bits: 16 }]);
+
 function defineMatsushitaVariant(name: string, addressBits: number): KeyProtocol {
   return {
     name,
@@ -56,6 +59,7 @@ export const PANASONIC_FAMILY: KeyProtocol[] = [
   KASEIKYO,
   KASEIKYO_48,
   KASEIKYO_40,
+  DOSHISHA,
   defineMatsushitaVariant('matsushita24', 6),
   { ...defineMatsushitaVariant('matsushita22', 5), carrierHz: 57_600 },
 ];

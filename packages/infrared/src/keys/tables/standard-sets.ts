@@ -10,6 +10,9 @@ necx.e084       20 60 61 64 50 51 40 -  | Funai
 necx.bf00       0d 44 43 0e 4a 4b 12 -  | Hisense
 necx.bd00       01 0c 10 04 18 1c -  -  | AOC
 nec.40          12 1a 1e 10 1b 1f 0f -  | Toshiba
+nec.40          12 1a 1e 10 1b 1f 14 -  | Changhong
+nec.01          10 0e 0f 17 0c 0d 12 -  | Cello
+necx.2287       e0 f0 f1 f3 d0 c8 -  -  | Funai
 nec.50          17 12 15 0b 19 18 -  -  | Hitachi
 nec.38          12 0e 0f 18 0a 0b 13 -  | Sanyo
 jvc.03          17 1e 1f 1c 19 18 13 -  | JVC
@@ -30,7 +33,13 @@ necx.a0ba       4c -  -  03 02 01 | Bose
 necx.a002       80 -  -  aa 6a ea | Logitech
 denon.02        -  e1 e2 f1 f2 f0 | Denon
 jvc.a3          17 -  -  1e 1f 1c | JVC
-rc5.10          0c -  -  10 11 0d | Marantz, Philips, Arcam, Cambridge Audio, Creek, Cyrus, Musical Fidelity
+necx.c7ea       17 -  -  0f 10 20 | Roku
+necx.3412       01 -  -  02 06 09 | SMSL
+nec.80          02 -  -  06 05 04 | KEF
+samsung.1010    1e -  -  17 16 1f | LG
+sony15.50       15 -  -  12 13 14 | Sony
+rc5.19          0c -  -  10 11 0d | Cambridge Audio
+rc5.10          0c -  -  10 11 0d | Marantz, Philips, Arcam, Cambridge Audio, Creek, Cyrus, Musical Fidelity, Audiolab, Hegel, Naim
 `;
 
 export const STANDARD_LIGHT_SETS = `
