@@ -10,6 +10,9 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 
+const MAX_CACHED_CODE_SETS = 5000;
+const capabilitiesByCodeSetId = new Map<string, Capabilities | null>();
+
 export interface StateRow extends Pick<ApplianceState, 'version' | 'source'> {
   settings: ApplianceSettings;
   updatedAt: Date;
@@ -31,11 +34,22 @@ export function selectAppliances(
     .orderBy('appliances.sequenceNumber');
 }
 
+/** Cached, because every command and every listed appliance would otherwise parse its code set. */
+function getCodeSetCapabilities(codeSetId: string): Capabilities | null {
+  const capabilities = capabilitiesByCodeSetId.get(codeSetId) ?? getCapabilities(codeSetId);
+  if (capabilitiesByCodeSetId.size >= MAX_CACHED_CODE_SETS) capabilitiesByCodeSetId.clear();
+  capabilitiesByCodeSetId.set(codeSetId, capabilities);
+  return capabilities;
+}
+
 export function getApplianceCapabilities({
   codeSetId,
   learnedKeys,
 }: Pick<Appliance, 'codeSetId' | 'learnedKeys'>): Capabilities {
-  return mergeCapabilities(codeSetId === null ? null : getCapabilities(codeSetId), learnedKeys);
+  return mergeCapabilities(
+    codeSetId === null ? null : getCodeSetCapabilities(codeSetId),
+    learnedKeys,
+  );
 }
 
 export function toApplianceState(applianceId: string, row: StateRow): ApplianceState {

@@ -46,7 +46,7 @@ export function startDispatcher(
     work.shouldClaim = false;
     const claimed = await store.claimNext(hubId);
     // An empty claim proves an empty queue only if no command became `sent` in the meantime.
-    if (claimed || work.sentCommands.length > 0) work.shouldClaim = true;
+    if (claimed?.hasSuccessor || work.sentCommands.length > 0) work.shouldClaim = true;
     if (claimed?.hasAccess) await executor.execute(claimed);
     else if (claimed) await executor.fail(claimed, COMMAND_ERRORS.noAccess);
   }

@@ -4,6 +4,8 @@ import { nanoid } from 'nanoid';
 import { requireAccessibleAppliance } from '../appliances/access';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
+import { createRateLimit } from '../http/rate-limit';
+import { createRateLimitError } from '../http/request-queue';
 import {
   buildAccessCondition,
   COMMAND_COLUMNS,
@@ -13,7 +15,9 @@ import {
   type CommandRow,
   type NewCommand,
 } from './rows';
-import { createTargetRateLimit } from './target-rate-limit';
+
+/** Three times what the 20 hubs of a home can transmit in one window. */
+const MAX_TARGETS_PER_WINDOW = 6000;
 
 /** Phones poll this once a second for each pending command, so it is prepared. */
 const GET_COMMAND = {
@@ -37,7 +41,7 @@ export function registerCommandRoutes(
   { api, db, pool, clock }: ServerContext,
   submitCommands: SubmitCommands,
 ): void {
-  const countTargets = createTargetRateLimit(clock);
+  const tryConsumeTargets = createRateLimit(clock, MAX_TARGETS_PER_WINDOW);
 
   /** Answers a request that is a repeat, or that has targets without access. */
   async function loadRequestResult(
@@ -63,7 +67,7 @@ export function registerCommandRoutes(
   }
 
   api.handle(routes.createCommands, async ({ userId, body: { clientId, targets } }) => {
-    countTargets(userId, targets.length);
+    if (!tryConsumeTargets(userId, targets.length)) throw createRateLimitError();
     const requested = targets.map((target, targetIndex): NewCommand => ({
       id: nanoid(),
       userId,

@@ -3,9 +3,10 @@ import type { ServerContext } from '../context';
 import { CONNECTION_OPTIONS } from '../db/database';
 import type { Statement } from './statements';
 
-/** One each for inserts and claims, for settlements, and for the loads after unexpected acks. */
-const CONNECTION_COUNT = 3;
-/** Batches run one at a time, so a connection that stops answering would hold up every command. */
+export const SETTLE_CONCURRENCY = 2;
+/** Inserts and claims share one more connection, and the loads after unexpected acks another. */
+const CONNECTION_COUNT = SETTLE_CONCURRENCY + 2;
+/** Inserts run one at a time, so a connection that stops answering would hold up every command. */
 const QUERY_TIMEOUT_MS = 10_000;
 
 /**

@@ -78,7 +78,9 @@ export const CLAIM_COMMANDS: Statement = {
   name: 'claim-commands',
   text: `
     with head as (
-      select oldest.id, hubs.id as hub_id
+      select oldest.id, hubs.id as hub_id, exists (
+        select from commands where hub_id = hubs.id and status = 'queued' offset 1
+      ) as has_successor
       from hubs cross join lateral (
         select id, created_at from commands where hub_id = hubs.id and status = 'queued'
         order by sequence_number limit 1
@@ -89,15 +91,15 @@ export const CLAIM_COMMANDS: Statement = {
     ), dequeued as (
       update hubs set last_dequeued_at = $2
       where id = any(array(
-        select id from hubs where id = any(array(select hub_id from head))
+        select id from hubs where id = any(array(select hub_id from head where has_successor))
         order by id for no key update
       ))
     )
     update commands set status = 'sent', sent_at = $2, base_version = appliance_states.version
-    from appliances join appliance_states on appliance_states.appliance_id = appliances.id
-    where commands.id = any(array(select id from head)) and commands.sent_at is null
+    from head, appliances join appliance_states on appliance_states.appliance_id = appliances.id
+    where commands.id = head.id and commands.sent_at is null
       and commands.status <> 'failed' and appliances.id = commands.appliance_id
-    returning ${DISPATCH_COLUMNS},
+    returning ${DISPATCH_COLUMNS}, has_successor as "hasSuccessor",
       ${buildAccessCondition('commands.user_id')} as "hasAccess"`,
 };
 

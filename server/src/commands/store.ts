@@ -10,7 +10,7 @@ import {
   type DispatchedCommand,
   type NewCommand,
 } from './rows';
-import { createStatementPool } from './statement-pool';
+import { createStatementPool, SETTLE_CONCURRENCY } from './statement-pool';
 import {
   CLAIM_COMMANDS,
   INSERT_COMMANDS,
@@ -34,13 +34,19 @@ export interface Outcome extends Pick<Command, 'id' | 'applianceId'> {
   pressCount?: number;
 }
 
+interface ClaimDetails {
+  hasAccess: boolean;
+  /** Whether another command was queued behind the claimed one. */
+  hasSuccessor: boolean;
+}
+
 type SettledRow = Pick<Command, 'id' | 'status' | 'error'> & { memberIds: string[] };
 
 /** Concurrent calls of a method share one statement and one commit. */
 export interface CommandStore {
   /** Resolves to those of `commands` that were stored, in order. */
   insert(commands: NewCommand[]): Promise<DispatchedCommand[] | undefined>;
-  claimNext(hubId: string): Promise<(DispatchedCommand & { hasAccess: boolean }) | undefined>;
+  claimNext(hubId: string): Promise<(DispatchedCommand & ClaimDetails) | undefined>;
   /** Resolves to undefined when the command is already settled or the state's version has moved. */
   settle(outcome: Outcome): Promise<SettledRow | undefined>;
   loadUnacked(key: {
@@ -90,7 +96,7 @@ export function createCommandStore(context: ServerContext, replicaId: string): C
     claimNext: createBatcher((hubIds: string[]) =>
       runExclusive(async () => {
         const now = clock.now();
-        const rows = await pool.run<DispatchRow & { hasAccess: boolean }>(CLAIM_COMMANDS, [
+        const rows = await pool.run<DispatchRow & ClaimDetails>(CLAIM_COMMANDS, [
           hubIds,
           now,
           replicaId,
@@ -99,7 +105,13 @@ export function createCommandStore(context: ServerContext, replicaId: string): C
         const rowsByHubId = new Map(rows.map(row => [row.hubId, row]));
         return hubIds.map(hubId => {
           const row = rowsByHubId.get(hubId);
-          return row && { hasAccess: row.hasAccess, ...toDispatchedCommand(row) };
+          return (
+            row && {
+              hasAccess: row.hasAccess,
+              hasSuccessor: row.hasSuccessor,
+              ...toDispatchedCommand(row),
+            }
+          );
         });
       }),
     ),
@@ -113,7 +125,7 @@ export function createCommandStore(context: ServerContext, replicaId: string): C
         rowsById.delete(id);
         return row;
       });
-    }),
+    }, SETTLE_CONCURRENCY),
 
     loadUnacked: createBatcher(async (keys: { id: string; hubId: string }[]) => {
       const rows = await pool.run<DispatchRow & { baseVersion: number }>(LOAD_UNACKED_COMMANDS, [

@@ -1,5 +1,5 @@
 import { COMMAND_ERRORS, DAY_MS, DURATIONS_MS, HOUR_MS, MINUTE_MS } from '@hearthbeam/contract';
-import { sql } from 'kysely';
+import { sql, type QueryResult } from 'kysely';
 import { getViewerIds } from '../appliances/queries';
 import type { ServerContext } from '../context';
 import { addMilliseconds } from '../runtime/clock';
@@ -10,6 +10,8 @@ import { COMMAND_COLUMNS, HISTORY_LENGTH, toCommand, type CommandRow } from './r
 /** Bounds a queue that keeps moving but is filled faster than its hub can transmit. */
 const MAX_QUEUE_AGE_MS = 5 * MINUTE_MS;
 const RETENTION_MS = 7 * DAY_MS;
+const PRUNE_PAGE_SIZE = 200;
+const MAX_PRUNED_PER_PAGE = 100_000;
 
 interface SweepDependencies {
   replicaId: string;
@@ -61,16 +63,27 @@ async function listWaitingHubIds({ db }: ServerContext, replicaId: string): Prom
   return rows.map(row => row.hubId);
 }
 
+/** Works through the appliances in pages, so that no statement runs for long. */
 async function pruneCommands({ db, clock }: ServerContext): Promise<void> {
-  await sql`
-    delete from commands using appliances cross join lateral (
-      select sequence_number from commands where appliance_id = appliances.id
-      order by sequence_number desc offset ${HISTORY_LENGTH} limit 1
-    ) as newest_prunable
-    where commands.appliance_id = appliances.id
-      and commands.sequence_number <= newest_prunable.sequence_number
-      and commands.created_at < ${addMilliseconds(clock.now(), -RETENTION_MS)}
-  `.execute(db);
+  const cutoff = addMilliseconds(clock.now(), -RETENTION_MS);
+  let lastApplianceId: string | null = '';
+  while (lastApplianceId !== null) {
+    const { rows }: QueryResult<{ id: string | null }> = await sql<{ id: string | null }>`
+      with page as (
+        select id from appliances where id > ${lastApplianceId} order by id limit ${PRUNE_PAGE_SIZE}
+      ), deleted as (
+        delete from commands where id = any(array(
+          select older.id from page cross join lateral (
+            select id, created_at from commands where appliance_id = page.id
+            order by sequence_number desc offset ${HISTORY_LENGTH}
+          ) as older
+          where older.created_at < ${cutoff} limit ${MAX_PRUNED_PER_PAGE}
+        ))
+      )
+      select max(id) as id from page
+    `.execute(db);
+    lastApplianceId = rows[0]?.id ?? null;
+  }
 }
 
 export function startSweep(

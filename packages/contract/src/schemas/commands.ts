@@ -55,7 +55,13 @@ const commandActionSchema = z.discriminatedUnion('action', [
 ]);
 export type CommandAction = z.infer<typeof commandActionSchema>;
 
-export const commandTargetSchema = z.object({ applianceId: idSchema }).and(userActionSchema);
+const targetShape = { applianceId: idSchema };
+export const commandTargetSchema = z.discriminatedUnion('action', [
+  setAction.extend(targetShape),
+  pressAction.extend(targetShape),
+  pressLearnedAction.extend(targetShape),
+  markAction.extend(targetShape),
+]);
 export type CommandTarget = z.infer<typeof commandTargetSchema>;
 
 /** `scene` is a scene that a person ran; a scheduled scene is `schedule`. `remote` is the original remote. */

@@ -27,7 +27,7 @@ export interface DeviceTables {
     /** The replica that holds the current connection, from its first heartbeat until it closes. */
     replicaId: string | null;
     lastSeenAt: Date | null;
-    /** When a queued command of this hub last became `sent`. */
+    /** When a command of this hub last became `sent` with others queued behind it. */
     lastDequeuedAt: Date | null;
     createdAt: Date;
   };
