@@ -12,7 +12,7 @@ import {
   listKeys,
   type KeySet,
 } from './key-set';
-import { isSameKeyCode, type KeyCode } from './protocol';
+import type { KeyCode } from './protocol';
 import type { BrandRelation } from './tables/related-brands';
 import type { TableRow } from './tables/table';
 
