@@ -25,6 +25,11 @@ export function createHttpServer(settings: Settings): FastifyInstance {
       maxAge: 7200,
     });
   }
+  // iOS would otherwise keep a user's responses on disk after sign-out.
+  http.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
   http.setErrorHandler(sendError);
   http.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is no such route.');
