@@ -9,10 +9,16 @@ import { createHubProvisioner } from './hub-provisioner';
 import { browserPasskeys } from './passkeys';
 import { createPushNotifications } from './push-notifications';
 
+const REVOCATIONS_STORAGE_KEY = 'dev.pendingRevocations';
+
 const tokenStore: TokenStore = {
   readToken: () => Promise.resolve(localStorage.getItem(TOKEN_STORAGE_KEY)),
   writeToken: token => Promise.resolve(localStorage.setItem(TOKEN_STORAGE_KEY, token)),
   clearToken: () => Promise.resolve(localStorage.removeItem(TOKEN_STORAGE_KEY)),
+  readPendingRevocations: () =>
+    Promise.resolve(JSON.parse(localStorage.getItem(REVOCATIONS_STORAGE_KEY) ?? '[]') as string[]),
+  writePendingRevocations: tokens =>
+    Promise.resolve(localStorage.setItem(REVOCATIONS_STORAGE_KEY, JSON.stringify(tokens))),
 };
 
 function createConnectivity({ store }: BenchClient): Connectivity {

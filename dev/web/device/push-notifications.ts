@@ -1,4 +1,4 @@
-import { noticeLinkSchema } from '@hearthbeam/contract';
+import { idSchema, noticeLinkSchema } from '@hearthbeam/contract';
 import { z } from 'zod';
 import type { PushNotifications } from '../../../src/domain/device/push-notifications';
 import type { BenchClient } from '../bench-client';
@@ -6,7 +6,10 @@ import type { BenchClient } from '../bench-client';
 const PUSH_TOKEN_STORAGE_KEY = 'dev.pushToken';
 
 /** What the bench posts to the app's frame when a push is clicked. */
-const tapMessageSchema = z.object({ tappedLink: noticeLinkSchema });
+const tapMessageSchema = z.object({
+  tappedLink: noticeLinkSchema,
+  noticeId: idSchema.default('unknown'),
+});
 export type TapMessage = z.infer<typeof tapMessageSchema>;
 
 function getPushToken(): string {
@@ -33,14 +36,16 @@ export function createPushNotifications({ store }: BenchClient): PushNotificatio
     subscribeToTaps(listener) {
       function handleMessage({ origin, data }: MessageEvent): void {
         const message = tapMessageSchema.safeParse(data);
-        if (origin === location.origin && message.success) listener(message.data.tappedLink);
+        if (origin === location.origin && message.success)
+          listener(message.data.tappedLink, message.data.noticeId);
       }
       addEventListener('message', handleMessage);
-      if (launchTap) listener(launchTap.tappedLink);
+      if (launchTap) listener(launchTap.tappedLink, launchTap.noticeId);
       launchTap = undefined;
       return () => removeEventListener('message', handleMessage);
     },
     // The bench already shows the push that the server sent for this notice.
     displayNotice: () => Promise.resolve(),
+    clearNotifications: () => Promise.resolve(),
   };
 }

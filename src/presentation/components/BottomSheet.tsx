@@ -1,6 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, {
   Easing,
@@ -62,12 +69,21 @@ export function BottomSheet({
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={styles.surface}
       >
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
         >
+          {/* On iOS, the outer layer of Paper's surface takes the taps meant for its backdrop. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <Animated.View
             role="dialog"
             aria-modal
@@ -101,7 +117,9 @@ export function BottomSheet({
 
 const useStyles = createThemedStyles(colors => ({
   modal: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // On iOS, Paper stretches the inner layer of a modal's surface for `height` but not for `flex`.
+  surface: { height: '100%' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     ...CONTENT_COLUMN,
     flexShrink: 1,

@@ -17,8 +17,8 @@ export function PowerSummary(): ReactElement {
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [startAllOff, isTurningOff] = useAsyncAction(turnAllOff);
-  const furnishedHomes = homes.filter(home => home.appliances.length > 0);
-  const hasSeveralHomes = furnishedHomes.length > 1;
+  const nonEmptyHomes = homes.filter(home => home.appliances.length > 0);
+  const hasSeveralHomes = nonEmptyHomes.length > 1;
 
   function renderScope(
     key: string,
@@ -61,7 +61,7 @@ export function PowerSummary(): ReactElement {
           onClose={() => setIsSheetOpen(false)}
           flush
         >
-          {furnishedHomes.map(home =>
+          {nonEmptyHomes.map(home =>
             home === homes[0]
               ? renderScope(home.id, 'home', home.name, home.appliances)
               : renderScope(home.id, 'group', `Shared by ${home.ownerName}`, home.appliances),

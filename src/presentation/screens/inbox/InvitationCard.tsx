@@ -10,7 +10,7 @@ import { ConfirmButton } from '../../components/ConfirmButton';
 import { StatusChip } from '../../components/StatusChip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../store/connection.store';
 import { showSnackbar } from '../../store/feedback.store';
 import { acceptInvitation, declineInvitation, useInvitationCount } from '../../store/shares.store';
@@ -20,7 +20,7 @@ export function InvitationCard({ share }: { share: Share }): ReactElement {
   const { id, ownerName, ownerEmail, expiresAt } = share;
   const appliances = listSharedAppliances([share]);
   const isOffline = useIsOffline();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useServerNow(MINUTE_MS);
   const isLastInvitation = useInvitationCount() === 1;
   const closeScreen = useCloseScreen();
   const [accept, isAccepting] = useAsyncAction(async () => {

@@ -1,29 +1,27 @@
-import type { NoticeLink } from '@hearthbeam/contract';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { getDeviceServices } from '../../store/device-services';
-import { markTappedNoticeRead } from '../../store/notices.store';
 import { startPushSync, usePushStore } from '../../store/push.store';
 import { NoticeBanner } from './NoticeBanner';
-import { useNoticeNavigation } from './useNoticeNavigation';
+import { useNoticeNavigation, type NoticeReference } from './useNoticeNavigation';
 import { usePermissionOffer } from './usePermissionOffer';
 
 /** Mounted for the length of a session. Connects notifications to the server and the screens. */
 export function NoticeHost(): ReactElement | null {
-  const { openLink, openNotice } = useNoticeNavigation();
+  const openNotice = useNoticeNavigation();
   const notice = usePushStore(state => state.bannerNotice);
   // The launch tap is emitted while the navigators mount, when they would overwrite a navigation
   // with their initial state. Passing it through state defers it to the next commit.
-  const [tap, setTap] = useState<{ link: NoticeLink } | null>(null);
-  const handleTap = useEffectEvent((link: NoticeLink) => {
-    openLink(link);
-    void markTappedNoticeRead(link);
-  });
+  const [tap, setTap] = useState<NoticeReference | null>(null);
+  const handleTap = useEffectEvent(openNotice);
 
   useEffect(() => startPushSync(), []);
-  useEffect(() => getDeviceServices().push.subscribeToTaps(link => setTap({ link })), []);
+  useEffect(
+    () => getDeviceServices().push.subscribeToTaps((link, id) => setTap({ id, link, read: false })),
+    [],
+  );
   useEffect(() => {
-    if (tap) handleTap(tap.link);
+    if (tap) handleTap(tap);
   }, [tap]);
   usePermissionOffer();
 

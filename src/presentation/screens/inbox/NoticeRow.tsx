@@ -12,7 +12,7 @@ import { useNoticeNavigation } from './useNoticeNavigation';
 
 export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const styles = useStyles();
-  const { openNotice } = useNoticeNavigation();
+  const openNotice = useNoticeNavigation();
   const { topic, title, body, read, createdAt } = notice;
   const time = formatTimestamp(createdAt);
   return (

@@ -15,20 +15,13 @@ function createDestination(link: NoticeLink): NavigatorScreenParams<TabParamList
   }
 }
 
-interface NoticeNavigation {
-  openLink(link: NoticeLink): void;
-  /** Also marks `notice` as read. */
-  openNotice(notice: Notice): void;
-}
+export type NoticeReference = Pick<Notice, 'id' | 'link' | 'read'>;
 
-export function useNoticeNavigation(): NoticeNavigation {
+/** Returns the function that marks a notice as read and opens its screen. */
+export function useNoticeNavigation(): (notice: NoticeReference) => void {
   const navigation = useNavigation();
-  function openLink(link: NoticeLink): void {
-    navigation.navigate('Main', createDestination(link));
-  }
-  function openNotice({ id, link, read }: Notice): void {
+  return ({ id, link, read }) => {
     if (!read) markNoticesRead([id]);
-    openLink(link);
-  }
-  return { openLink, openNotice };
+    navigation.navigate('Main', createDestination(link));
+  };
 }

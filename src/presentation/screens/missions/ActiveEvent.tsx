@@ -16,7 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../store/connection.store';
 import { announceMessage, requestConfirmation } from '../../store/feedback.store';
 import { useAppliance } from '../../store/homes.store';
@@ -40,7 +40,7 @@ export function ActiveEvent({
   isOptedIn: boolean;
 }): ReactElement {
   const { applianceIds = [], prevSetTemps = [] } = event.participation ?? {};
-  const nowMs = useNow(10 * SECOND_MS);
+  const nowMs = useServerNow(10 * SECOND_MS);
   const unit = useTemperatureUnit();
   const isOffline = useIsOffline();
   const outcomeText = describeActiveOutcome(event, isOptedIn);

@@ -1,11 +1,12 @@
 import { NOTICE_TOPICS, type NoticeTopic, type User } from '@hearthbeam/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SwitchRow } from '../../components/Switch';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { updateAccount } from '../../store/account.store';
 import { useIsOffline } from '../../store/connection.store';
 import { getDeviceServices } from '../../store/device-services';
@@ -58,18 +59,16 @@ function PermissionRow(): ReactElement {
 
 function TopicRow({ topic, isEnabled }: { topic: NoticeTopic; isEnabled: boolean }): ReactElement {
   const isOffline = useIsOffline();
-  const [requestedValue, setRequestedValue] = useState(isEnabled);
-  const [saveValue, isSaving] = useAsyncAction((value: boolean) => {
-    setRequestedValue(value);
-    return updateAccount({ noticeSettings: { [topic]: value } });
-  });
+  const [isChecked, setIsChecked] = useOptimisticValue(isEnabled, value =>
+    updateAccount({ noticeSettings: { [topic]: value } }),
+  );
   return (
     <SwitchRow
       {...TOPIC_TEXTS[topic]}
       icon={TOPIC_ICONS[topic].icon}
-      value={isSaving ? requestedValue : isEnabled}
+      value={isChecked}
       disabled={isOffline}
-      onChange={saveValue}
+      onChange={setIsChecked}
     />
   );
 }

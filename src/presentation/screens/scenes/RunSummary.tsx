@@ -11,7 +11,7 @@ import { formatCountdown } from '../../../domain/format-time';
 import { HeroCard } from '../../components/HeroCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../store/connection.store';
 import { stopScene } from '../../store/scenes.store';
 
@@ -36,7 +36,7 @@ export function RunSummary({ scene, run, isStarting }: RunSummaryProps): ReactEl
 
 /** Stop is here and never replaces Run, so that a late tap on it cannot start the scene again. */
 function RunProgress({ run, step }: { run: SceneRun; step: SceneRunStep }): ReactElement {
-  const remainingMs = getRemainingDelayMs(step, useNow());
+  const remainingMs = getRemainingDelayMs(step, useServerNow());
   const isOffline = useIsOffline();
   const [stopRun, isStopping] = useAsyncAction(() => stopScene(run.sceneId));
   return (
@@ -54,7 +54,7 @@ function RunProgress({ run, step }: { run: SceneRun; step: SceneRunStep }): Reac
 }
 
 function RunResult({ run }: { run: SceneRun }): ReactElement {
-  const time = formatDayAndTime(run.startedAt, useNow(MINUTE_MS));
+  const time = formatDayAndTime(run.startedAt, useServerNow(MINUTE_MS));
   const doneCount = run.steps.filter(step => step.status === 'ok').length;
   useAnnouncement(describeRunResult(run));
   return (

@@ -5,7 +5,7 @@ import { formatClockTime } from '../../../domain/format-time';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../store/connection.store';
 import { showSnackbar } from '../../store/feedback.store';
 import { deleteSchedule } from '../../store/schedules.store';
@@ -21,7 +21,7 @@ export function ActiveTimerRow({
   title,
   onPress,
 }: ActiveTimerRowProps): ReactElement {
-  const nowMs = useNow(10 * SECOND_MS);
+  const nowMs = useServerNow(10 * SECOND_MS);
   const isOffline = useIsOffline();
   const [cancelTimer, isCancelling] = useAsyncAction(async () => {
     await deleteSchedule(id);

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { StatusChip } from '../../components/StatusChip';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../store/connection.store';
 import { showSnackbar } from '../../store/feedback.store';
 import { endShares, sendInvitation } from '../../store/shares.store';
@@ -15,7 +15,7 @@ import { ShareCard } from './ShareCard';
 export function SentInvitationCard({ share }: { share: Share }): ReactElement {
   const { id, applianceIds, memberEmail, status, expiresAt } = share;
   const isOffline = useIsOffline();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useServerNow(MINUTE_MS);
   const isPending = status === 'pending';
   const [dismiss, isDismissing] = useAsyncAction(() => endShares([id]));
   const [resend, isResending] = useAsyncAction(async () => {
