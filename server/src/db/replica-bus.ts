@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { nanoid } from 'nanoid';
 import pg from 'pg';
@@ -13,7 +13,8 @@ const PAYLOAD_HEADER = /^(\S+) (\d+) /;
 const MAX_CHUNK_BYTES = 7900;
 /** In characters. The events of 10,000 commands take about a fifth of it. */
 const MAX_OUTBOX_LENGTH = 32 * 1024 * 1024;
-const BATCH_DELAY_MS = 5;
+/** The pause after a batch. A message on an idle bus waits for no timer. */
+const BATCH_PAUSE_MS = 20;
 const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
@@ -152,9 +153,10 @@ export class ReplicaBus {
   }
 
   private async flushOutbox(): Promise<void> {
+    await yieldToEventLoop();
     do {
-      await sleep(BATCH_DELAY_MS);
       if (this.client) await this.sendBatch(this.client);
+      await sleep(BATCH_PAUSE_MS);
     } while (this.outbox.length > 0);
     this.flushInProgress = null;
   }
@@ -164,10 +166,11 @@ export class ReplicaBus {
       (chunk, index, chunks) => `${this.replicaId} ${chunks.length - 1 - index} ${chunk}`,
     );
     this.outbox = { entries: [], length: 0 };
+    // JSON holds no line feed, and joining is cheaper than escaping the elements of an array.
     await client
-      .query('select pg_notify($1, payload) from unnest($2::text[]) payload', [
+      .query('select pg_notify($1, payload) from unnest(string_to_array($2, chr(10))) payload', [
         NOTIFY_CHANNEL,
-        payloads,
+        payloads.join('\n'),
       ])
       .catch((error: unknown) => this.replaceClient(client, error));
   }

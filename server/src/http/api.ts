@@ -78,10 +78,10 @@ export function createApi(http: FastifyInstance, clock: Clock, authenticate: Aut
 
       async function runHandler(request: FastifyRequest): Promise<unknown> {
         return handler({
-          ...(request.getDecorator<Caller | null>('caller') ?? { clientIp: request.ip }),
           params: parseInput(pathParamsSchema, request.params),
           query: route.query && parseInput(route.query, request.query),
           body: route.body && parseInput(route.body, request.body),
+          ...(request.getDecorator<Caller | null>('caller') ?? { clientIp: request.ip }),
         } as unknown as HandlerRequest<typeof route>);
       }
 
