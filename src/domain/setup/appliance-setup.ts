@@ -12,7 +12,7 @@ export interface CapturedPress {
 
 interface CodeSearch {
   remainingTrials: CodeTrial[];
-  /** The first set whose power code worked. */
+  /** The first candidate whose power code worked. Unused when `irCode` is set. */
   powerCodeSetId?: string;
   /** The press that the trials were matched from. */
   irCode?: string;

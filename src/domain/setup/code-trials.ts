@@ -33,13 +33,17 @@ export function planCandidateTrials(candidates: CodeCandidate[]): CodeTrial[] {
   });
 }
 
-/** A match is known to contain the captured key, so its trial sends another key if it has one. */
+/**
+ * Tests each match's second key, then its power code, because the captured key may not have been
+ * power. An air conditioner's temperature frame carries power too, so it needs no further test.
+ */
 export function planMatchTrials(matches: CodeSetOption[]): CodeTrial[] {
-  return matches.map((match, index) => ({
-    ...match,
-    label: formatPosition('Match', index, matches.length),
-    followUps: [],
-  }));
+  return matches.map(({ codeSetId, secondKey }, index) => {
+    const label = formatPosition('Match', index, matches.length);
+    const powerTrial = { codeSetId, secondKey: null, label, followUps: [] };
+    const includesPower = secondKey === null || secondKey === 'temperature';
+    return { codeSetId, secondKey, label, followUps: includesPower ? [] : [powerTrial] };
+  });
 }
 
 export function getTrialStep(trial: CodeTrial): 'power' | 'secondKey' {

@@ -77,6 +77,34 @@ test('a press whose matches all fail becomes the first learned key', () => {
   });
 });
 
+function capturePress(secondKey: 'volumeUp' | 'temperature') {
+  const matches = ['first', 'second'].map(codeSetId => ({ codeSetId, secondKey }));
+  return { type: 'pressCaptured', press: { irCode: 'code', matches } } as const;
+}
+
+test('a match is accepted only once its second key and its power code have both worked', () => {
+  expect(applyEvents(capturePress('volumeUp'), YES).step).toMatchObject({
+    trial: { codeSetId: 'first', secondKey: null },
+  });
+  expect(applyEvents(capturePress('volumeUp'), YES, YES).step).toEqual({
+    name: 'details',
+    codeSetId: 'first',
+  });
+});
+
+test('a match whose power code fails gives way to the next match', () => {
+  expect(applyEvents(capturePress('volumeUp'), YES, NO).step).toMatchObject({
+    trial: { codeSetId: 'second', secondKey: 'volumeUp' },
+  });
+});
+
+test("an air conditioner's match needs only its temperature trial", () => {
+  expect(applyEvents(capturePress('temperature'), YES).step).toEqual({
+    name: 'details',
+    codeSetId: 'first',
+  });
+});
+
 test('leaving the key list discards its keys, so they cannot override a code set', () => {
   const setup = applyEvents(
     { type: 'stepOpened', step: { name: 'keys' } },
