@@ -8,6 +8,8 @@ import {
 import axios from 'axios';
 import { ApiError, hasErrorCode } from '../domain/api-error';
 import { mapError } from './map-error';
+import { parseResponse } from './parse-response';
+import { recordServerDate } from './server-clock';
 
 export interface ApiClientOptions {
   baseUrl: string;
@@ -21,6 +23,11 @@ interface RequestParts {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+}
+
+interface RequestOptions extends RequestParts {
+  token: string | null;
+  signal?: AbortSignal;
 }
 
 type RequestArguments<R extends Route> = unknown extends RouteRequest<R> ? [] : [RouteRequest<R>];
@@ -40,17 +47,14 @@ export function setAccessToken(token: string | null): void {
   accessToken = token;
 }
 
-/** Calls a route of the contract and validates its response. Rejects with an `ApiError`. */
-export async function callApi<R extends Route>(
+/** Sends one request and validates its response. Rejects with an `ApiError`. */
+export async function sendRequest<R extends Route>(
   route: R,
-  ...[request]: RequestArguments<R>
+  { token, signal, params, query, body }: RequestOptions,
 ): Promise<RouteResponse<R>> {
-  if (!options.canSend(route)) {
-    throw new ApiError('offline', "You're offline. Try again when you're connected.");
-  }
-  const { params, query, body } = (request ?? {}) as RequestParts;
-  try {
-    const response = await axios.request<unknown>({
+  const sentAtMs = Date.now();
+  const response = await axios
+    .request<unknown>({
       baseURL: options.baseUrl,
       url: buildRoutePath(route, params),
       method: route.method,
@@ -58,20 +62,44 @@ export async function callApi<R extends Route>(
       data: body,
       // `false` omits a header. Without a body, axios would declare a form on React Native.
       headers: {
-        Authorization: !route.isPublic && `Bearer ${accessToken}`,
+        Authorization: !route.isPublic && `Bearer ${token}`,
         'Content-Type': body !== undefined && 'application/json',
       },
       timeout: DURATIONS_MS.requestTimeout,
+      signal,
+    })
+    .catch((cause: unknown) => Promise.reject(mapError(cause)));
+  recordServerDate(response.headers.date, sentAtMs);
+  const result = parseResponse(route.response, response.data);
+  if (!result.success) throw mapError(result.error);
+  return result.data as RouteResponse<R>;
+}
+
+/** `sendRequest` within the current session. Reports lost connections and a refused token. */
+export async function callApi<R extends Route>(
+  route: R,
+  ...[request]: RequestArguments<R>
+): Promise<RouteResponse<R>> {
+  // A queued save or an unmounting screen can still call after sign-out.
+  if (!route.isPublic && accessToken === null) {
+    throw new ApiError('cancelled', "You've been signed out.");
+  }
+  if (!options.canSend(route)) {
+    throw new ApiError('offline', "You're offline. Try again when you're connected.");
+  }
+  try {
+    const response = await sendRequest(route, {
+      ...(request as RequestParts | undefined),
+      token: accessToken,
       signal: sessionController.signal,
     });
     options.onReachabilityChange(true);
-    return route.response.parse(response.data) as RouteResponse<R>;
-  } catch (cause) {
-    const error = mapError(cause);
+    return response;
+  } catch (error) {
     if (hasErrorCode(error, 'timeout', 'unreachable', 'unavailable')) {
       options.onReachabilityChange(false);
     }
-    if (error.code === 'unauthorized' && !route.isPublic) options.onUnauthorized();
+    if (hasErrorCode(error, 'unauthorized') && !route.isPublic) options.onUnauthorized();
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { LIVE_EVENTS_NAME, liveEventSchema, type LiveEvent } from '@hearthbeam/contract';
 import { io } from 'socket.io-client';
+import { parseResponse } from './parse-response';
 
 export interface LiveConnectionOptions {
   baseUrl: string;
@@ -18,6 +19,14 @@ export interface LiveConnection {
   close(): void;
 }
 
+/** Ignores a newer server's event types. An unreadable change to the homes reloads them. */
+function parseLiveEvent(payload: { type: string }): LiveEvent[] {
+  const { data: event } = parseResponse(liveEventSchema, payload);
+  if (event) return [event];
+  const changesHomes = ['command', 'state', 'hubStatus'].includes(payload.type);
+  return changesHomes ? [{ type: 'invalidate', resource: 'homes' }] : [];
+}
+
 export function openLiveConnection(options: LiveConnectionOptions): LiveConnection {
   const socket = io(options.baseUrl, {
     auth: { token: options.token },
@@ -26,9 +35,8 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
   });
   socket.on('connect', options.onConnect);
   socket.on('disconnect', options.onDisconnect);
-  socket.on(LIVE_EVENTS_NAME, (payloads: unknown[]) => {
-    // A newer server may emit event types that this version does not know.
-    options.onEvents(payloads.flatMap(payload => liveEventSchema.safeParse(payload).data ?? []));
+  socket.on(LIVE_EVENTS_NAME, (payloads: { type: string }[]) => {
+    options.onEvents(payloads.flatMap(parseLiveEvent));
   });
   return {
     isConnected: () => socket.connected,

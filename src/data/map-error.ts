@@ -1,6 +1,7 @@
 import { errorResponseSchema } from '@hearthbeam/contract';
 import { AxiosError, isAxiosError, isCancel } from 'axios';
 import { ApiError } from '../domain/api-error';
+import { parseResponse } from './parse-response';
 
 const TIMEOUT_CODES: unknown[] = [AxiosError.ETIMEDOUT, AxiosError.ECONNABORTED];
 
@@ -10,7 +11,7 @@ export function mapError(error: unknown): ApiError {
   if (!isAxiosError(error)) {
     return new ApiError('invalid_response', "Hearthbeam couldn't read the reply. Try again.");
   }
-  const body = errorResponseSchema.safeParse(error.response?.data);
+  const body = parseResponse(errorResponseSchema, error.response?.data);
   if (body.success) {
     const { code, message, field } = body.data.error;
     return new ApiError(code, message, field);

@@ -1,4 +1,5 @@
 import type { Appliance, ApplianceState, Home, HubStatus } from '@hearthbeam/contract';
+import { reconcileById, removeById } from './list-updates';
 
 const applianceIndexes = new WeakMap<Home[], Map<string, Appliance>>();
 
@@ -37,19 +38,29 @@ export function applyHubStatus(homes: Home[], hubId: string, status: HubStatus):
   }));
 }
 
-/** Keeps the states that arrived while `loaded` was in flight, and unchanged appliances' identity. */
-export function reconcileHomes(current: Home[], loaded: Home[]): Home[] {
-  const knownAppliances = indexAppliances(current);
-  return mapAppliances(loaded, appliance => {
-    const known = knownAppliances.get(appliance.id);
-    const merged = applyNewerState(appliance, known?.state);
-    return known && JSON.stringify(known) === JSON.stringify(merged) ? known : merged;
-  });
+/**
+ * Keeps the states that arrived since `atLoadStart`, and unchanged appliances' identity. Any other
+ * state yields to the loaded one, whose version is lower once the server has restored a backup.
+ */
+export function reconcileHomes(
+  current: Home[],
+  loaded: Home[],
+  atLoadStart: Home[] | null,
+): Home[] {
+  const knownAppliances = [...indexAppliances(current).values()];
+  const earlierAppliances = indexAppliances(atLoadStart ?? []);
+  const arrivedStates = knownAppliances
+    .filter(({ id, state }) => state !== earlierAppliances.get(id)?.state)
+    .map(({ state }) => state);
+  return applyApplianceStates(loaded, arrivedStates).map(home => ({
+    ...home,
+    appliances: reconcileById(knownAppliances, home.appliances),
+  }));
 }
 
 export function removeAppliance(homes: Home[], applianceId: string): Home[] {
   return homes.map(home => ({
     ...home,
-    appliances: home.appliances.filter(({ id }) => id !== applianceId),
+    appliances: removeById(home.appliances, applianceId),
   }));
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-/** Each field has a default, so that values stored by an earlier version stay readable. */
+/** A field that is missing or unknown takes its default, so any version's values stay readable. */
 export const preferencesSchema = z.object({
-  themeMode: z.enum(['system', 'light', 'dark']).default('system'),
-  temperatureUnit: z.enum(['C', 'F']).default('C'),
-  hasSeenSelectionHint: z.boolean().default(false),
+  themeMode: z.enum(['system', 'light', 'dark']).catch('system'),
+  temperatureUnit: z.enum(['C', 'F']).catch('C'),
+  hasSeenSelectionHint: z.boolean().catch(false),
   /** `offered` follows the app's own question, and `requested` the system's permission prompt. */
-  notificationPrompt: z.enum(['none', 'offered', 'requested']).default('none'),
+  notificationPrompt: z.enum(['none', 'offered', 'requested']).catch('none'),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

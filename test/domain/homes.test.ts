@@ -29,14 +29,21 @@ test('the newest state wins however updates are ordered and batched', () => {
 });
 
 test('a reload takes a new name but keeps a newer state', () => {
-  const [home] = reconcileHomes(applyApplianceStates(homes, [tvOnState]), [
-    buildHome([{ ...tv, name: 'Telly' }]),
-  ]);
+  const [home] = reconcileHomes(
+    applyApplianceStates(homes, [tvOnState]),
+    [buildHome([{ ...tv, name: 'Telly' }])],
+    homes,
+  );
   expect(home.appliances).toEqual([{ ...tv, name: 'Telly', state: tvOnState }]);
 });
 
+test('a reload replaces a state from before the server restored a backup', () => {
+  const cachedHomes = applyApplianceStates(homes, [tvOnState]);
+  expect(reconcileHomes(cachedHomes, homes, cachedHomes)).toEqual(homes);
+});
+
 test('a reload keeps the identity of unchanged appliances', () => {
-  expect(reconcileHomes(homes, structuredClone(homes))[0].appliances[1]).toBe(fan);
+  expect(reconcileHomes(homes, structuredClone(homes), homes)[0].appliances[1]).toBe(fan);
 });
 
 test("rows follow the home's room order, skip empty rooms and head shared homes", () => {

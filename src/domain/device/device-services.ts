@@ -5,6 +5,9 @@ export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
+  /** The tokens of sessions that were signed out on this phone but not yet on the server. */
+  readPendingRevocations(): Promise<string[]>;
+  writePendingRevocations(tokens: string[]): Promise<void>;
 }
 
 export interface Connectivity {

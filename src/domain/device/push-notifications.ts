@@ -8,7 +8,9 @@ export interface PushNotifications {
   /** Emits the current push token and each replacement. A build without push credentials emits none. */
   subscribeToToken(listener: (registration: PushRegistration) => void): () => void;
   /** Emits each tapped notification, including the one that launched the app. */
-  subscribeToTaps(listener: (link: NoticeLink) => void): () => void;
+  subscribeToTaps(listener: (link: NoticeLink, noticeId: string) => void): () => void;
   /** Posts a system notification for a notice received while the app is in the foreground. */
   displayNotice(notice: Notice): Promise<void>;
+  /** Removes the app's notifications from the system's list. Never rejects. */
+  clearNotifications(): Promise<void>;
 }

@@ -9,8 +9,8 @@ import {
   type PairingErrorCode,
   type WifiNetwork,
 } from '../device/hub-provisioner';
+import { sleep } from '../sleep';
 import type { PairingFailure, PairingState, WifiCredentials } from './pairing-state';
-import { sleep } from './sleep';
 
 const SCAN_DURATION_MS = 20 * SECOND_MS;
 const STATUS_POLL_INTERVAL_MS = SECOND_MS;

@@ -1,5 +1,6 @@
-import { routes, type SignInResult } from '@hearthbeam/contract';
-import { callApi } from '../../data/api-client';
+import { routes, timeZoneSchema, type SignInResult } from '@hearthbeam/contract';
+import { callApi, sendRequest } from '../../data/api-client';
+import { hasErrorCode } from '../../domain/api-error';
 import type { PasskeyAuthenticator } from '../../domain/device/device-services';
 
 export async function requestSignInCode(email: string): Promise<void> {
@@ -11,7 +12,8 @@ export function verifySignInCode(
   code: string,
   deviceName: string,
 ): Promise<SignInResult> {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  // Android can report a bare offset such as GMT+05:30, which the server would refuse.
+  const timeZone = timeZoneSchema.safeParse(Intl.DateTimeFormat().resolvedOptions().timeZone).data;
   return callApi(routes.verifySignInCode, { body: { email, code, timeZone, deviceName } });
 }
 
@@ -26,6 +28,11 @@ export async function verifyPasskey(
   return callApi(routes.verifyPasskey, { body: { challengeId, credential, deviceName } });
 }
 
-export async function revokeCurrentSession(): Promise<void> {
-  await callApi(routes.signOut);
+/** Also resolves if the session of `token` has already ended. */
+export async function revokeSession(token: string): Promise<void> {
+  try {
+    await sendRequest(routes.signOut, { token });
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error;
+  }
 }

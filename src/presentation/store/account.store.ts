@@ -11,7 +11,7 @@ export const useAccountStore = createResourceStore({
 
 export async function updateAccount(changes: accountService.AccountChanges): Promise<void> {
   const user = await accountService.updateAccount(changes);
-  useAccountStore.getState().update(() => user);
+  useAccountStore.getState().replace(user);
 }
 
 export const { deleteAccount } = accountService;

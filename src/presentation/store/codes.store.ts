@@ -1,7 +1,7 @@
 import { DURATIONS_MS, type ApplianceType } from '@hearthbeam/contract';
 import { getErrorMessage } from '../../domain/api-error';
 import type { CapturedPress, SetupTarget } from '../../domain/setup/appliance-setup';
-import { sleep } from '../../domain/setup/sleep';
+import { sleep } from '../../domain/sleep';
 import * as codesService from '../../infrastructure/services/codes.service';
 import { createUserStore } from './create-user-store';
 

@@ -7,6 +7,7 @@ import {
 } from '@hearthbeam/contract';
 import { hasErrorCode, isSessionEndError } from '../../domain/api-error';
 import { isSettled, type CommandOutcome } from '../../domain/commands';
+import { sleep } from '../../domain/sleep';
 import { createCommands, getCommand } from '../../infrastructure/services/commands.service';
 import { liveEvents, signOutEvents } from './app-events';
 
@@ -14,6 +15,11 @@ interface Submission {
   target: CommandTarget;
   hubId: string;
   resolve(outcome: CommandOutcome): void;
+}
+
+interface Polling {
+  /** Set while consecutive polls fail. */
+  retryDeadlineMs?: number;
 }
 
 let unpostedSubmissions: Submission[] = [];
@@ -53,6 +59,9 @@ async function postSubmissions(): Promise<void> {
 }
 
 function trackCommands(batch: Submission[], commands: Command[]): void {
+  if (commands.length !== batch.length) {
+    throw new Error(`Expected ${batch.length} commands but read ${commands.length}`);
+  }
   batch.forEach((submission, index) => {
     const command = commands[index];
     if (command) unsettledSubmissions.set(command.id, submission);
@@ -71,22 +80,30 @@ function findOldestCommandId(hubId: string): string | undefined {
 }
 
 async function pollHub(hubId: string): Promise<void> {
+  const polling: Polling = {};
   polledHubIds.add(hubId);
   while (findOldestCommandId(hubId)) {
-    await new Promise<void>(resolve => setTimeout(resolve, DURATIONS_MS.commandPollInterval));
+    await sleep(DURATIONS_MS.commandPollInterval);
     // A hub settles its commands in order, so none after the first pending one needs a request.
     let commandId = findOldestCommandId(hubId);
-    while (commandId && (await pollCommand(commandId))) commandId = findOldestCommandId(hubId);
+    while (commandId && (await pollCommand(commandId, polling))) {
+      commandId = findOldestCommandId(hubId);
+    }
   }
   polledHubIds.delete(hubId);
 }
 
 /** Resolves to whether the command now has an outcome. */
-async function pollCommand(commandId: string): Promise<boolean> {
+async function pollCommand(commandId: string, polling: Polling): Promise<boolean> {
   try {
     publishSettled([await getCommand(commandId)]);
+    polling.retryDeadlineMs = undefined;
   } catch (error) {
-    reportOutcome(commandId, { error: describeRequestError(error), note: null });
+    // A failed poll says nothing about the command, and one is usual after a change of network.
+    polling.retryDeadlineMs ??= Date.now() + DURATIONS_MS.ackTimeout;
+    if (isAccessError(error) || Date.now() >= polling.retryDeadlineMs) {
+      reportOutcome(commandId, { error: describeRequestError(error), note: null });
+    }
   }
   return !unsettledSubmissions.has(commandId);
 }
@@ -97,8 +114,12 @@ function publishSettled(commands: Command[]): void {
   if (settled.length > 0) liveEvents.emit(settled.map(command => ({ type: 'command', command })));
 }
 
+function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'forbidden');
+}
+
 function describeRequestError(error: unknown): string {
-  if (hasErrorCode(error, 'not_found', 'forbidden')) return COMMAND_ERRORS.noAccess;
+  if (isAccessError(error)) return COMMAND_ERRORS.noAccess;
   if (hasErrorCode(error, 'rate_limited')) return 'Too many commands';
   // The command may have run. The next load of the homes shows whether it did.
   return 'Not confirmed';

@@ -2,8 +2,9 @@ import type { LiveResource } from '@hearthbeam/contract';
 import type { z } from 'zod';
 import type { StoreApi, UseBoundStore } from 'zustand';
 import { getErrorMessage } from '../../domain/api-error';
+import { sleep } from '../../domain/sleep';
 import { offlineCache } from '../../infrastructure/services/cache.service';
-import { liveEvents, resyncEvents, signOutEvents } from './app-events';
+import { backgroundEvents, liveEvents, resyncEvents, signOutEvents } from './app-events';
 import { createUserStore } from './create-user-store';
 
 const CACHE_WRITE_DELAY_MS = 250;
@@ -17,6 +18,8 @@ export interface ResourceState<Data> {
   refresh(): Promise<void>;
   /** Applies a saved change to `data`. A load in flight may predate the change, so it is repeated. */
   update(updater: (data: Data) => Data): void;
+  /** Shows a save's response and reloads, because two saves' responses can arrive out of order. */
+  replace(data: Data): void;
 }
 
 export type ResourceStore<Data> = UseBoundStore<StoreApi<ResourceState<Data>>>;
@@ -28,7 +31,7 @@ interface ResourceOptions<Data> {
   load(): Promise<Data>;
   invalidatedBy: LiveResource;
   /** Merges a loaded value into the current one. By default it replaces it. */
-  reconcile?(current: Data, loaded: Data): Data;
+  reconcile?(current: Data, loaded: Data, atLoadStart: Data | null): Data;
   /** The pause before a load that was requested during the previous one. */
   reloadDelayMs?: number;
 }
@@ -67,6 +70,10 @@ export function createResourceStore<Data>(options: ResourceOptions<Data>): Resou
       updateCount += 1;
       set({ data: updater(data) });
     },
+    replace(data) {
+      get().update(() => data);
+      void get().refresh();
+    },
   }));
 
   async function restoreFromCache(loader: Loader): Promise<void> {
@@ -78,26 +85,28 @@ export function createResourceStore<Data>(options: ResourceOptions<Data>): Resou
     while (loader.isStale && loader === currentLoader) {
       loader.isStale = false;
       const updateCountAtStart = updateCount;
+      const dataAtStart = store.getState().data;
       try {
         const loaded = await load();
         if (loader !== currentLoader || updateCount !== updateCountAtStart) continue;
         const { data } = store.getState();
-        store.setState({ data: data && reconcile ? reconcile(data, loaded) : loaded, error: null });
+        store.setState({
+          data: data && reconcile ? reconcile(data, loaded, dataAtStart) : loaded,
+          error: null,
+        });
       } catch (error) {
         if (loader === currentLoader) store.setState({ error: getErrorMessage(error) });
       }
-      if (loader.isStale && reloadDelayMs) {
-        await new Promise<void>(resolve => setTimeout(resolve, reloadDelayMs));
-      }
+      if (loader.isStale && reloadDelayMs) await sleep(reloadDelayMs);
     }
     loader.activeLoad = undefined;
   }
 
-  function scheduleCacheWrite(loader: Loader): void {
-    loader.cacheWriteTimer ??= setTimeout(() => {
-      loader.cacheWriteTimer = undefined;
-      if (loader === currentLoader) void offlineCache.writeValue(cacheKey, store.getState().data);
-    }, CACHE_WRITE_DELAY_MS);
+  function flushCacheWrite(): void {
+    if (currentLoader?.cacheWriteTimer === undefined) return;
+    clearTimeout(currentLoader.cacheWriteTimer);
+    currentLoader.cacheWriteTimer = undefined;
+    void offlineCache.writeValue(cacheKey, store.getState().data);
   }
 
   function refreshIfInUse(): void {
@@ -105,8 +114,12 @@ export function createResourceStore<Data>(options: ResourceOptions<Data>): Resou
   }
 
   store.subscribe((state, previous) => {
-    if (currentLoader && state.data !== previous.data) scheduleCacheWrite(currentLoader);
+    if (currentLoader && state.data !== previous.data) {
+      currentLoader.cacheWriteTimer ??= setTimeout(flushCacheWrite, CACHE_WRITE_DELAY_MS);
+    }
   });
+  // Timers stop in the background, where the system may end the process.
+  backgroundEvents.subscribe(flushCacheWrite);
   liveEvents.subscribe(events => {
     if (events.some(event => event.type === 'invalidate' && event.resource === invalidatedBy)) {
       refreshIfInUse();

@@ -59,6 +59,10 @@ export async function deleteAppliance(applianceId: string): Promise<void> {
 function storeApplianceStates(states: ApplianceState[]): void {
   if (states.length === 0) return;
   useHomesStore.setState(({ data }) => ({ data: data && applyApplianceStates(data, states) }));
+  // The load that brings a new appliance may have read it before this change.
+  if (states.some(({ applianceId }) => !getAppliance(applianceId))) {
+    void useHomesStore.getState().refresh();
+  }
 }
 
 liveEvents.subscribe(events => {

@@ -10,10 +10,7 @@ export const useMissionsStore = createResourceStore({
 });
 
 function storeOverview(overview: MissionOverview): void {
-  const { update, refresh } = useMissionsStore.getState();
-  update(() => overview);
-  // Each response is the whole overview, and those of two switches can arrive out of order.
-  void refresh();
+  useMissionsStore.getState().replace(overview);
 }
 
 export async function setMissionOptIn(isOptedIn: boolean): Promise<void> {

@@ -1,4 +1,4 @@
-import { noticeSchema, type Notice, type NoticeLink } from '@hearthbeam/contract';
+import { noticeSchema, type Notice } from '@hearthbeam/contract';
 import { z } from 'zod';
 import * as noticesService from '../../infrastructure/services/notices.service';
 import { liveEvents } from './app-events';
@@ -30,14 +30,6 @@ export function markNoticesRead(noticeIds: string[]): void {
     notices.map(notice => (noticeIds.includes(notice.id) ? { ...notice, read: true } : notice)),
   );
   void noticesService.markNoticesRead(noticeIds).catch(showError).then(refresh);
-}
-
-/** A tapped notification carries only its link, which identifies a notice if just one is unread. */
-export async function markTappedNoticeRead(link: NoticeLink): Promise<void> {
-  await useNoticesStore.getState().refresh();
-  const notices = useNoticesStore.getState().data ?? [];
-  const candidates = notices.filter(notice => notice.link === link && !notice.read);
-  if (candidates.length === 1) markNoticesRead(candidates.map(notice => notice.id));
 }
 
 liveEvents.subscribe(events => {

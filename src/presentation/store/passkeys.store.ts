@@ -1,5 +1,6 @@
 import { passkeySchema } from '@hearthbeam/contract';
 import { z } from 'zod';
+import { removeById } from '../../domain/list-updates';
 import * as accountService from '../../infrastructure/services/account.service';
 import { createResourceStore } from './create-resource-store';
 import { getDeviceServices } from './device-services';
@@ -21,5 +22,5 @@ export async function addPasskey(): Promise<boolean> {
 
 export async function removePasskey(passkeyId: string): Promise<void> {
   await accountService.deletePasskey(passkeyId);
-  usePasskeysStore.getState().update(passkeys => passkeys.filter(({ id }) => id !== passkeyId));
+  usePasskeysStore.getState().update(passkeys => removeById(passkeys, passkeyId));
 }

@@ -1,7 +1,7 @@
 import { sceneSchema, type Scene, type SceneInput, type SceneRun } from '@hearthbeam/contract';
 import { z } from 'zod';
 import { getPollDelayMs, listSettledSteps } from '../../domain/automation/scenes';
-import { reconcileById, upsertById } from '../../domain/automation/list-updates';
+import { reconcileById, removeById, upsertById } from '../../domain/list-updates';
 import * as scenesService from '../../infrastructure/services/scenes.service';
 import { createResourceStore } from './create-resource-store';
 import { createUserStore } from './create-user-store';
@@ -44,7 +44,7 @@ export async function stopScene(sceneId: string): Promise<void> {
 
 export async function deleteScene(sceneId: string): Promise<void> {
   await scenesService.deleteScene(sceneId);
-  useScenesStore.getState().update(scenes => scenes.filter(({ id }) => id !== sceneId));
+  useScenesStore.getState().update(scenes => removeById(scenes, sceneId));
 }
 
 /** Resolves once the server has started the run. */

@@ -1,7 +1,7 @@
 import { scheduleSchema, type Schedule, type ScheduleInput } from '@hearthbeam/contract';
 import { z } from 'zod';
 import { isOffTimerFor } from '../../domain/automation/schedules';
-import { reconcileById, upsertById } from '../../domain/automation/list-updates';
+import { reconcileById, removeById, upsertById } from '../../domain/list-updates';
 import * as schedulesService from '../../infrastructure/services/schedules.service';
 import { createResourceStore } from './create-resource-store';
 
@@ -41,7 +41,7 @@ export async function updateSchedule(
 
 export async function deleteSchedule(scheduleId: string): Promise<void> {
   await schedulesService.deleteSchedule(scheduleId);
-  useSchedulesStore.getState().update(schedules => schedules.filter(({ id }) => id !== scheduleId));
+  useSchedulesStore.getState().update(schedules => removeById(schedules, scheduleId));
 }
 
 /** Replaces the appliance's previous timer, which has a different id. */

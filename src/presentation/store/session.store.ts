@@ -5,6 +5,7 @@ import { setAccessToken } from '../../infrastructure/services/connection.service
 import { useAccountStore } from './account.store';
 import { signOutEvents } from './app-events';
 import { getDeviceServices } from './device-services';
+import { queueRevocation } from './session-revocation';
 import { startSync } from './start-sync';
 
 interface SessionState {
@@ -14,21 +15,23 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ status: 'restoring' }));
 
-let stopSync: (() => void) | undefined;
+let currentSession: { token: string; stopSync(): void } | undefined;
 
 /** Needs no network, so that starting offline keeps the user signed in. */
 export function openSession(token: string): void {
-  stopSync?.();
+  currentSession?.stopSync();
+  // Work that settled after the previous sign-out may have written to a store.
+  signOutEvents.emit();
   setAccessToken(token);
-  stopSync = startSync(getDeviceServices().apiUrl, token);
+  currentSession = { token, stopSync: startSync(getDeviceServices().apiUrl, token) };
   void useAccountStore.getState().refresh();
   useSessionStore.setState({ status: 'signedIn' });
 }
 
 /** Stops all network activity and resets the stores. The stored token and cache remain. */
 export function closeSession(status: Exclude<SessionState['status'], 'signedIn'>): void {
-  stopSync?.();
-  stopSync = undefined;
+  currentSession?.stopSync();
+  currentSession = undefined;
   setAccessToken(null);
   useSessionStore.setState({ status });
   signOutEvents.emit();
@@ -37,13 +40,14 @@ export function closeSession(status: Exclude<SessionState['status'], 'signedIn'>
 /** Removes the session and all of the user's data from this phone, without calling the server. */
 export async function clearSession(status: 'signedOut' | 'expired' = 'signedOut'): Promise<void> {
   closeSession(status);
-  await Promise.all([offlineCache.clear(), getDeviceServices().tokenStore.clearToken()]);
+  const { tokenStore, push } = getDeviceServices();
+  await Promise.all([offlineCache.clear(), tokenStore.clearToken(), push.clearNotifications()]);
 }
 
-/** Signs out on this phone even when the server cannot be reached. */
+/** Signs out on this phone at once, and on the server as soon as it can be reached. */
 export async function signOut(): Promise<void> {
-  await authService.revokeCurrentSession().catch(() => undefined);
-  await clearSession();
+  if (!currentSession) return;
+  await Promise.all([queueRevocation(currentSession.token), clearSession()]);
 }
 
 async function completeSignIn(token: string): Promise<void> {

@@ -29,7 +29,16 @@ export function createPairingFlow(
   options: Pick<PairingOptions, 'existingHub' | 'onStateChange' | 'onSendError'>,
 ): PairingFlow {
   const { permissions, hubProvisioner } = getDeviceServices();
-  return new PairingFlow({ ...options, permissions, hubProvisioner, hubsService });
+  return new PairingFlow({
+    ...options,
+    permissions,
+    hubProvisioner,
+    hubsService: {
+      createHub: hubsService.createHub,
+      getHub: hubsService.getHub,
+      deleteHub: hubsService.deleteHub,
+    },
+  });
 }
 
 export function useHub(hubId: string): Hub | undefined {

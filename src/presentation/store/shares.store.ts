@@ -1,5 +1,6 @@
 import { routes } from '@hearthbeam/contract';
 import { filterByStatus, type Invitation } from '../../domain/account/shares';
+import { removeById } from '../../domain/list-updates';
 import * as sharesService from '../../infrastructure/services/shares.service';
 import { createResourceStore } from './create-resource-store';
 import { useHomesStore } from './homes.store';
@@ -29,7 +30,7 @@ export async function sendInvitation(invitation: Invitation): Promise<void> {
   const share = await sharesService.createShare(invitation);
   useSharesStore.getState().update(shares => ({
     ...shares,
-    sent: [share, ...shares.sent.filter(({ id }) => id !== share.id)],
+    sent: [share, ...removeById(shares.sent, share.id)],
   }));
 }
 

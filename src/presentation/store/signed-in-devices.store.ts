@@ -1,5 +1,6 @@
 import { sessionSchema } from '@hearthbeam/contract';
 import { z } from 'zod';
+import { removeById } from '../../domain/list-updates';
 import { deleteSession, listSessions } from '../../infrastructure/services/account.service';
 import { createResourceStore } from './create-resource-store';
 
@@ -12,7 +13,5 @@ export const useSignedInDevicesStore = createResourceStore({
 
 export async function signOutDevice(sessionId: string): Promise<void> {
   await deleteSession(sessionId);
-  useSignedInDevicesStore
-    .getState()
-    .update(sessions => sessions.filter(({ id }) => id !== sessionId));
+  useSignedInDevicesStore.getState().update(sessions => removeById(sessions, sessionId));
 }

@@ -4,6 +4,7 @@ import { configureApiClient } from '../../infrastructure/services/connection.ser
 import { useConnectionStore } from './connection.store';
 import { setDeviceServices } from './device-services';
 import { restorePreferences } from './preferences.store';
+import { startRevocationRetries } from './session-revocation';
 import { clearSession, closeSession, openSession } from './session.store';
 
 /** While the server is unreachable, reads and sign-in attempts are what detect its return. */
@@ -14,7 +15,9 @@ function canSend(route: Route): boolean {
 
 /** Connects the stores to `services` and restores the session. Returns the cleanup function. */
 export function startApp(services: DeviceServices): () => void {
+  const { tokenStore } = services;
   let isStopped = false;
+  let stopRevocationRetries: (() => void) | undefined;
   setDeviceServices(services);
   configureApiClient({
     baseUrl: services.apiUrl,
@@ -25,14 +28,20 @@ export function startApp(services: DeviceServices): () => void {
   const unsubscribeFromConnectivity = services.connectivity.subscribe(isDeviceOnline =>
     useConnectionStore.setState({ isDeviceOnline }),
   );
-  void Promise.all([services.tokenStore.readToken(), restorePreferences()]).then(([token]) => {
+  void Promise.all([
+    tokenStore.readToken(),
+    tokenStore.readPendingRevocations(),
+    restorePreferences(),
+  ]).then(([token, pendingRevocations]) => {
     if (isStopped) return;
+    stopRevocationRetries = startRevocationRetries(pendingRevocations);
     if (token) openSession(token);
     else closeSession('signedOut');
   });
 
   return () => {
     isStopped = true;
+    stopRevocationRetries?.();
     unsubscribeFromConnectivity();
     closeSession('restoring');
     useConnectionStore.setState(useConnectionStore.getInitialState());

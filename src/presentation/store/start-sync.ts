@@ -14,6 +14,40 @@ function probeServer(): void {
   if (AppState.currentState !== 'background') void useAccountStore.getState().refresh();
 }
 
+/**
+ * Probes an unreachable server and resyncs when it returns. A resync in which some requests fail
+ * and others succeed is itself such a return, so at most one runs per probe interval.
+ */
+function startRecovery(): () => void {
+  let isResyncDue = false;
+  let canResync = true;
+
+  function resyncIfDue(): void {
+    if (!isResyncDue || !canResync) return;
+    isResyncDue = false;
+    canResync = false;
+    resyncEvents.emit();
+  }
+
+  const unsubscribe = useConnectionStore.subscribe((state, previous) => {
+    if (state.isDeviceOnline && !previous.isDeviceOnline) resyncEvents.emit();
+    if (state.isServerReachable && !previous.isServerReachable) {
+      isResyncDue = true;
+      resyncIfDue();
+    }
+  });
+  const probeTimer = setInterval(() => {
+    canResync = true;
+    if (useConnectionStore.getState().isServerReachable) resyncIfDue();
+    else probeServer();
+  }, PROBE_INTERVAL_MS);
+
+  return () => {
+    clearInterval(probeTimer);
+    unsubscribe();
+  };
+}
+
 /** Keeps the stores current for one session. Returns the function that stops it. */
 export function startSync(baseUrl: string, token: string): () => void {
   const connection = openLiveConnection({
@@ -23,18 +57,11 @@ export function startSync(baseUrl: string, token: string): () => void {
     onConnect: resyncEvents.emit,
     onDisconnect: probeServer,
   });
-  const unsubscribeFromConnection = useConnectionStore.subscribe((state, previous) => {
-    const hasNetworkReturned = state.isDeviceOnline && !previous.isDeviceOnline;
-    const hasServerReturned = state.isServerReachable && !previous.isServerReachable;
-    if (hasNetworkReturned || hasServerReturned) resyncEvents.emit();
-  });
+  const stopRecovery = startRecovery();
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') resyncEvents.emit();
     else backgroundEvents.emit();
   });
-  const probeTimer = setInterval(() => {
-    if (!useConnectionStore.getState().isServerReachable) probeServer();
-  }, PROBE_INTERVAL_MS);
   const resyncTimer = setInterval(() => {
     if (AppState.currentState === 'background' || connection.isConnected()) return;
     connection.reconnect();
@@ -42,10 +69,9 @@ export function startSync(baseUrl: string, token: string): () => void {
   }, RESYNC_INTERVAL_MS);
 
   return () => {
-    clearInterval(probeTimer);
     clearInterval(resyncTimer);
     appStateSubscription.remove();
-    unsubscribeFromConnection();
+    stopRecovery();
     connection.close();
   };
 }

@@ -23,6 +23,16 @@ describe('keychain token store', () => {
     expect(await keychainTokenStore.readToken()).toBeNull();
   });
 
+  test.each([[['token-2', 'token-3']], [[]]])(
+    'pending revocations %j outlast the token',
+    async tokens => {
+      await keychainTokenStore.writePendingRevocations(tokens);
+      await keychainTokenStore.clearToken();
+
+      expect(await keychainTokenStore.readPendingRevocations()).toEqual(tokens);
+    },
+  );
+
   test('stores the token for this device only', () => {
     const [, , options] = jest.mocked(setGenericPassword).mock.lastCall;
 

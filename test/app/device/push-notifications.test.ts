@@ -11,7 +11,7 @@ jest.mock('@react-native-community/push-notification-ios', () => ({
 }));
 jest.mock('../../../src/infrastructure/device/push/NativePushMessagingAndroid', () => ({
   getToken: jest.fn(async () => null),
-  consumeTappedLink: jest.fn(async () => null),
+  consumeTappedPush: jest.fn(async () => null),
 }));
 
 const NOTICE = {
@@ -21,7 +21,7 @@ const NOTICE = {
   body: '<b>Bed</b> & bath',
   link: 'schedules',
 };
-const TAPPED_NOTIFICATION = { id: 'notice-1', data: { link: 'missions' } };
+const TAPPED_NOTIFICATION = { id: 'notice-1', data: { link: 'missions', noticeId: 'notice-1' } };
 const listener = jest.fn();
 
 beforeEach(() => {
@@ -103,7 +103,7 @@ describe('notification taps', () => {
     unsubscribe();
     push.subscribeToTaps(listener);
 
-    expect(listener.mock.calls).toEqual([['missions']]);
+    expect(listener.mock.calls).toEqual([['missions', 'notice-1']]);
   });
 
   test('a launching tap that Android reports twice is delivered once', async () => {
@@ -114,22 +114,36 @@ describe('notification taps', () => {
     emitPress(notifee.onBackgroundEvent);
     await flushPromises();
 
-    expect(listener.mock.calls).toEqual([['missions']]);
+    expect(listener.mock.calls).toEqual([['missions', 'notice-1']]);
   });
 
   test('a tapped Android push is delivered on return to the foreground', async () => {
     createPush('android').subscribeToTaps(listener);
-    jest.mocked(PushMessagingAndroid.consumeTappedLink).mockResolvedValueOnce('inbox');
+    jest
+      .mocked(PushMessagingAndroid.consumeTappedPush)
+      .mockResolvedValueOnce(TAPPED_NOTIFICATION.data);
     await enterForeground();
 
-    expect(listener.mock.calls).toEqual([['inbox']]);
+    expect(listener.mock.calls).toEqual([['missions', 'notice-1']]);
   });
 
-  test('an unknown link is ignored', () => {
-    createPush('ios').subscribeToTaps(listener);
-    emitPress(notifee.onForegroundEvent, { id: 'notice-2', data: { link: 'settings' } });
+  test('a tap on a displayed notice carries its id', async () => {
+    const push = createPush('ios');
+    push.subscribeToTaps(listener);
+    await push.displayNotice(NOTICE);
+    emitPress(notifee.onForegroundEvent, jest.mocked(notifee.displayNotification).mock.lastCall[0]);
 
-    expect(listener).not.toHaveBeenCalled();
+    expect(listener.mock.calls).toEqual([['schedules', 'notice-1']]);
+  });
+
+  test('an unknown link opens the inbox', () => {
+    createPush('ios').subscribeToTaps(listener);
+    emitPress(notifee.onForegroundEvent, {
+      id: 'notice-2',
+      data: { link: 'settings', noticeId: 'notice-2' },
+    });
+
+    expect(listener.mock.calls).toEqual([['inbox', 'notice-2']]);
   });
 });
 

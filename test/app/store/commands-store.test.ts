@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { ApiError } from '../../../src/domain/api-error';
 import { createCommands, getCommand } from '../../../src/infrastructure/services/commands.service';
 import {
   backgroundEvents,
@@ -115,6 +116,42 @@ test('a late ack corrects the state and clears the error', async () => {
   act(() => liveEvents.emit([{ type: 'state', state: buildCommand(ac, powerOff).resultState }]));
 
   expect(control.current).toMatchObject({ error: null, settings: { power: false } });
+});
+
+test('a command whose first poll fails is settled by the next one', async () => {
+  const control = renderControl();
+  jest
+    .mocked(getCommand)
+    .mockRejectedValueOnce(new ApiError('unreachable', ''))
+    .mockResolvedValueOnce(buildCommand(ac, powerOff, { id: 'command1' }));
+  await act(async () => sendAction(ac, powerOff));
+
+  await advanceTime(2000);
+
+  expect(control.current).toMatchObject({
+    isPending: false,
+    error: null,
+    settings: { power: false },
+  });
+});
+
+test("once polls have failed for the ack timeout, all of a hub's commands are not confirmed", async () => {
+  const control = renderControl();
+  jest.mocked(getCommand).mockRejectedValue(new ApiError('offline', ''));
+  await act(async () => [1, 2].forEach(() => sendAction(ac, powerOff)));
+
+  await advanceTime(11_000);
+
+  expect(control.current).toMatchObject({ isPending: false, error: 'Not confirmed' });
+});
+
+test('a command that is missing from the response does not stay pending', async () => {
+  const control = renderControl();
+  jest.mocked(createCommands).mockResolvedValueOnce([]);
+
+  await act(async () => sendAction(ac, powerOff));
+
+  expect(control.current).toMatchObject({ isPending: false, error: 'Not confirmed' });
 });
 
 test('each second, only the oldest pending command of each hub is polled', async () => {

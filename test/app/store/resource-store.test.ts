@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { offlineCache } from '../../../src/data/storage';
 import { ApiError } from '../../../src/domain/api-error';
 import {
+  backgroundEvents,
   liveEvents,
   resyncEvents,
   signOutEvents,
@@ -84,6 +85,16 @@ test('a response that arrives after sign-out reaches neither the store nor the c
 
   expect(store.getState().data).toBeNull();
   expect(await offlineCache.readValue('names', z.unknown())).toBeNull();
+});
+
+test('a waiting cache write happens at once when the app leaves the foreground', async () => {
+  const { loads } = createStore();
+  loads[0].resolve(['latest']);
+  await jest.advanceTimersByTimeAsync(0);
+
+  backgroundEvents.emit();
+
+  expect(await offlineCache.readValue('names', z.unknown())).toEqual(['latest']);
 });
 
 test('sign-out cancels a cache write that is still waiting', async () => {

@@ -7,5 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
 setUpTests();

@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import type { Device } from 'react-native-ble-plx';
 import { PairingError } from '../../../domain/device/hub-provisioner';
+import { sleep } from '../../../domain/sleep';
 import { toPairingError } from './bluetooth-errors';
 import { CHUNK_BYTES, type GattCharacteristic } from './pairing-protocol';
 
@@ -63,7 +64,7 @@ export function createGattClient(device: Device): GattClient {
       }
     },
     sleep(durationMs) {
-      return runWhileConnected(() => new Promise<void>(resolve => setTimeout(resolve, durationMs)));
+      return runWhileConnected(() => sleep(durationMs));
     },
     async close() {
       if (isClosed) {

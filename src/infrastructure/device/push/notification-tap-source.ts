@@ -1,10 +1,17 @@
-import { noticeLinkSchema, type NoticeLink } from '@hearthbeam/contract';
+import { idSchema, noticeLinkSchema, type NoticeLink } from '@hearthbeam/contract';
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 import { addForegroundListener } from './app-foreground';
 import PushMessagingAndroid from './NativePushMessagingAndroid';
 
-type TapListener = (link: NoticeLink) => void;
+const tapDataSchema = z.object({
+  // The inbox lists every notice, so it stands in for a screen that only a newer app has.
+  link: noticeLinkSchema.catch('inbox'),
+  noticeId: idSchema,
+});
+
+type TapListener = (link: NoticeLink, noticeId: string) => void;
 
 interface NotificationTapSource {
   subscribe(listener: TapListener): () => void;
@@ -16,14 +23,14 @@ interface NotificationTapSource {
  */
 export function createNotificationTapSource(): NotificationTapSource {
   const listeners = new Set<TapListener>();
-  let pendingLink: NoticeLink | null = null;
+  let pendingTap: z.infer<typeof tapDataSchema> | null = null;
   let lastNotificationId: string | undefined;
 
-  function emitLink(value: unknown): void {
-    const { data: link } = noticeLinkSchema.safeParse(value);
-    if (link) {
-      pendingLink = listeners.size === 0 ? link : null;
-      listeners.forEach(listener => listener(link));
+  function emitTap(notificationData: unknown): void {
+    const { data: tap } = tapDataSchema.safeParse(notificationData);
+    if (tap) {
+      pendingTap = listeners.size === 0 ? tap : null;
+      listeners.forEach(listener => listener(tap.link, tap.noticeId));
     }
   }
 
@@ -31,7 +38,7 @@ export function createNotificationTapSource(): NotificationTapSource {
     // Android can report the launching tap both as an event and as the initial notification.
     if (notification && notification.id !== lastNotificationId) {
       lastNotificationId = notification.id;
-      emitLink(notification.data?.link);
+      emitTap(notification.data);
     }
   }
 
@@ -41,8 +48,8 @@ export function createNotificationTapSource(): NotificationTapSource {
     }
   }
 
-  function consumeIntentLink(): void {
-    PushMessagingAndroid?.consumeTappedLink().then(emitLink, console.error);
+  function consumeIntentTap(): void {
+    PushMessagingAndroid?.consumeTappedPush().then(emitTap, console.error);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -51,14 +58,14 @@ export function createNotificationTapSource(): NotificationTapSource {
     notifee
       .getInitialNotification()
       .then(initial => handleTap(initial?.notification), console.error);
-    addForegroundListener(consumeIntentLink);
+    addForegroundListener(consumeIntentTap);
   }
 
   return {
     subscribe(listener) {
       listeners.add(listener);
-      emitLink(pendingLink);
-      consumeIntentLink();
+      emitTap(pendingTap);
+      consumeIntentTap();
       return () => listeners.delete(listener);
     },
   };

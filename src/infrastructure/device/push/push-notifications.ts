@@ -46,7 +46,7 @@ async function displayNotice(notice: Notice): Promise<void> {
     id: notice.id,
     title: escapeForPlatform(notice.title),
     body: escapeForPlatform(notice.body),
-    data: { link: notice.link },
+    data: { link: notice.link, noticeId: notice.id },
     android: {
       channelId: notice.topic,
       smallIcon: 'ic_notification',
@@ -73,5 +73,6 @@ export function createPushNotifications(): PushNotifications {
     subscribeToToken: tokenSource.subscribe,
     subscribeToTaps: tapSource.subscribe,
     displayNotice,
+    clearNotifications: () => notifee.cancelDisplayedNotifications().catch(console.error),
   };
 }

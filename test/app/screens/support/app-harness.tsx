@@ -10,8 +10,6 @@ import { Account } from './account';
 import { finishTransitions } from './interactions';
 import { StandInDevice } from './stand-in-device';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 const START_TIME = new Date('2027-01-11T12:00:00Z');
 
 /** The real `App` on a fake API and a stand-in device. The app and the fake share Jest's clock. */
@@ -20,6 +18,8 @@ class AppHarness {
   device: StandInDevice;
   /** The account whose token is on the device. */
   account: Account;
+  /** How far the fake API's clock is ahead of the phone's. */
+  serverClockOffsetMs: number;
 
   /** Never connects, so the app learns of changes by polling. */
   private socket: EventEmitter;
@@ -28,7 +28,8 @@ class AppHarness {
     jest.clearAllTimers();
     jest.setSystemTime(START_TIME);
     await Promise.all([offlineCache.clear(), preferenceStorage.clear()]);
-    this.api = new FakeApi({ now: () => new Date() });
+    this.serverClockOffsetMs = 0;
+    this.api = new FakeApi({ now: () => new Date(Date.now() + this.serverClockOffsetMs) });
     this.device = new StandInDevice(this.api);
     this.account = this.createAccount('user@example.com');
     this.device.storedToken = this.account.token;

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { NoticeLink } from '@hearthbeam/contract';
+import type { Notice, NoticeLink } from '@hearthbeam/contract';
 import type { DeviceServices } from '../../../../src/domain/device/device-services';
 import type { HubProvisioner } from '../../../../src/domain/device/hub-provisioner';
 import type { FakeApi } from '../../../fake-api/fake-api';
@@ -34,6 +34,7 @@ function createHubProvisioner(api: FakeApi): HubProvisioner {
 /** A phone that grants every permission and has one hub in Bluetooth range. */
 export class StandInDevice {
   storedToken: string | null = null;
+  pendingRevocations: string[] = [];
   hasPushPermission = true;
   readonly services: DeviceServices;
 
@@ -51,6 +52,10 @@ export class StandInDevice {
         },
         clearToken: async () => {
           this.storedToken = null;
+        },
+        readPendingRevocations: async () => this.pendingRevocations,
+        writePendingRevocations: async tokens => {
+          this.pendingRevocations = tokens;
         },
       },
       connectivity: {
@@ -73,8 +78,10 @@ export class StandInDevice {
         requestPermission: async () => this.hasPushPermission,
         hasPermission: async () => this.hasPushPermission,
         subscribeToToken: () => () => undefined,
-        subscribeToTaps: listener => this.subscribe('notificationTap', listener),
+        subscribeToTaps: listener =>
+          this.subscribe<Notice>('notificationTap', ({ link, id }) => listener(link, id)),
         displayNotice: async () => undefined,
+        clearNotifications: jest.fn(async () => undefined),
       },
     };
   }
@@ -84,8 +91,8 @@ export class StandInDevice {
     this.events.emit('connectivity', isOnline);
   }
 
-  tapNotification(link: NoticeLink) {
-    this.events.emit('notificationTap', link);
+  tapNotification(link: NoticeLink, id = 'notice') {
+    this.events.emit('notificationTap', { link, id });
   }
 
   private subscribe<Value>(eventName: string, listener: (value: Value) => void) {

@@ -8,6 +8,13 @@ export function upsertById<Item extends { id: string }>(
     : [...items, item];
 }
 
+export function removeById<Item extends { id: string }>(
+  items: readonly Item[],
+  id: string,
+): Item[] {
+  return items.filter(item => item.id !== id);
+}
+
 /** Returns `loaded` with unchanged items keeping their identity, so their rows do not re-render. */
 export function reconcileById<Item extends { id: string }>(
   current: readonly Item[],
