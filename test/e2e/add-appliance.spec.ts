@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createApplianceRecord, type ApplianceChoice } from '../../dev/bench/appliance-models';
 import { SimulatedAppliance } from '../../dev/bench/simulated-appliance';
 import type { Account } from '../../dev/home/account';
-import { expect, openApp, test } from './support';
+import { expect, expectAccessible, openApp, test } from './support';
 import { expectCardText, getButton, openPanel } from './support/home-screen';
 import {
   chooseBrand,
@@ -74,6 +74,7 @@ test('five "No"s lead to one-press matching, and an unknown remote on to Learn',
   await expectHeading(page, 'None of these worked');
   await expect(getRow(page, 'Learn')).toBeVisible();
   expect(hub.frameCount).toBe(5);
+  await expectAccessible(page);
 
   await getRow(page, 'Find it with one press').click();
   await pressWhenListening(page, hub, appliance, 'power');

@@ -1,6 +1,6 @@
 import { DURATIONS_MS, routes, SECOND_MS } from '@hearthbeam/contract';
 import type { Account } from '../../dev/home/account';
-import { expect, openApp, test, waitForSignInCode } from './support';
+import { expect, expectAccessible, openApp, test, waitForSignInCode } from './support';
 import { expectCardText, getButton } from './support/home-screen';
 import {
   chooseBrand,
@@ -168,6 +168,7 @@ test('a hub that misses the 90 s deadline offers Retry and Restart hub', async (
     await getButton(page, choice).click();
   }
 
+  await expectAccessible(page);
   await hub.enterPairingMode();
   await hub.setConditions({ isServerUnreachable: false });
   await getButton(page, 'The light is on').click();

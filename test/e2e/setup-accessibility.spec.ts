@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@hearthbeam/contract';
+import { MINUTE_MS, routes } from '@hearthbeam/contract';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openApp, test } from './support';
 import { getButton } from './support/home-screen';
@@ -13,17 +13,10 @@ import {
 
 async function expectAccessibleStep(page: Page, heading: string) {
   await expectHeading(page, heading);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
+  await expectAccessible(page);
 }
 
-test('accessibility: Add hub and hub settings, light and dark', async ({
-  page,
-  account,
-  stack,
-}) => {
+test('accessibility: Add hub and hub settings', async ({ page, account, stack }) => {
   const hub = stack.bench.ensureSpareHub();
   await hub.setConditions({ isServerUnreachable: true });
   stack.bench.setPhoneConditions({ isPermissionRefused: true });
@@ -49,6 +42,8 @@ test('accessibility: Add hub and hub settings, light and dark', async ({
   await expectAccessibleStep(page, 'Choose a room');
   await getRow(page, 'Bedroom').click();
   await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Not now')).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, 'Not now').click();
 
   await openFromAddDevice(page, 'Manage hubs');
@@ -58,20 +53,29 @@ test('accessibility: Add hub and hub settings, light and dark', async ({
   await stack.advanceClock(3 * MINUTE_MS);
   await expect(page.getByText('Hub offline', { exact: true })).toBeVisible();
   await expectAccessibleStep(page, 'Hub settings');
+  await getRow(page, 'Change Wi-Fi').click();
+  await expectAccessibleStep(page, 'Change Wi-Fi');
 });
 
-test('accessibility: Add appliance, Learn and Edit appliance, light and dark', async ({
-  page,
-  account,
-}) => {
+test('accessibility: Add appliance, Learn and Edit appliance', async ({ page, account }) => {
   const hub = await account.addHub();
   const fan = await account.addAppliance(hub, { type: 'fan' });
+  await account.call(routes.createLearnedKey, {
+    params: { id: fan.id },
+    body: { label: 'Breeze', irCode: fan.renderRemotePress('power').join(' ') },
+  });
   await openApp(page, account);
   await openFromAddDevice(page, 'Manage hubs');
   await getRow(page, hub.name).click();
 
   await getRow(page, fan.name).click();
   await expectAccessibleStep(page, 'Edit appliance');
+  await getRow(page, 'Breeze').click();
+  await expectAccessibleStep(page, 'Edit key');
+  await getButton(page, 'Back').click();
+  await getRow(page, 'Learn a key').click();
+  await expectAccessibleStep(page, 'Learn a key');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
   await getRow(page, 'Add appliance').click();

@@ -1,13 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import type { AddressInfo } from 'node:net';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { preview } from 'vite';
-import { attachBenchSocket } from '../../../dev/bench/bench-socket';
 import { TOKEN_STORAGE_KEY } from '../../../dev/bench/protocol';
-import { createDatabase, dropDatabase } from '../../../dev/database';
 import { signIn, type Account } from '../../../dev/home/account';
-import { startStack, type Stack } from '../../../dev/stack';
+import type { Stack } from '../../../dev/stack';
 import { findChromium } from './find-chromium';
+import { runWithServedStack } from './served-stack';
 
 interface Fixtures {
   /** The dev stack, with a database, ports and a clock of this test's own. */
@@ -26,10 +23,7 @@ export async function openApp(page: Page, account?: Account) {
   if (account) {
     // Any document of the app's origin gives access to its storage.
     await page.goto('/icon.svg');
-    await page.evaluate(
-      ([key, token]) => localStorage.setItem(key, token),
-      [TOKEN_STORAGE_KEY, account.token!],
-    );
+    await page.localStorage.setItem(TOKEN_STORAGE_KEY, account.token!);
   }
   await page.goto('/?app');
 }
@@ -41,25 +35,7 @@ export const test = base.extend<Fixtures>({
   ],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  stack: async ({}, use) => {
-    const databaseName = `hearthbeam_e2e_${randomBytes(6).toString('hex')}`;
-    const databaseUrl = await createDatabase(databaseName);
-    try {
-      const web = await preview({
-        configFile: false,
-        build: { outDir: process.env.E2E_APP_DIRECTORY },
-        preview: { host: '127.0.0.1', port: 0 },
-      });
-      const appPort = (web.httpServer.address() as AddressInfo).port;
-      const stack = await startStack({ databaseUrl, appPort });
-      const closeBenchSocket = attachBenchSocket(web.httpServer, stack);
-      await use(stack);
-      closeBenchSocket();
-      await Promise.all([web.close(), stack.close()]);
-    } finally {
-      await dropDatabase(databaseName);
-    }
-  },
+  stack: ({}, use) => runWithServedStack(use),
 
   baseURL: ({ stack }, use) => use(stack.appUrl),
 
