@@ -54,7 +54,11 @@ export function ChoiceChips<Value>({
               isChecked && styles.checkedChip,
             ]}
           >
-            <Text variant={isChecked ? 'strong' : 'body'} color={isChecked ? 'onFill' : 'text'}>
+            <Text
+              variant={isChecked ? 'strong' : 'body'}
+              color={isChecked ? 'onFill' : 'text'}
+              maxFontSizeMultiplier={1.5}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -43,7 +43,7 @@ export function HeroCard({ caption, figure, action }: HeroCardProps): ReactEleme
           ) : (
             action.icon && <Icon name={action.icon} size={ICON_SIZE.sm} color="onFill" />
           )}
-          <Text variant="strong" color="onFill">
+          <Text variant="strong" color="onFill" maxFontSizeMultiplier={1.5}>
             {action.label}
           </Text>
         </Touchable>

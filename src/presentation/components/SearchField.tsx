@@ -21,6 +21,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         placeholderTextColor={colors.tertiary}
         selectionColor={colors.primary}
+        maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"

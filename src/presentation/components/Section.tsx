@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** At the default text size. A note or action that leaves the title less moves to its own line. */
+const MIN_TITLE_WIDTH = 100;
 
 interface SectionProps {
   title: string;
@@ -14,13 +17,14 @@ interface SectionProps {
 
 /** A heading above cards that are 8 points apart. */
 export function Section({ title, note, action, children }: SectionProps): ReactElement {
+  const minWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.section}>
       <View style={[styles.header, action && styles.headerWithAction]}>
         <Text
           role="heading"
           variant="heading"
-          style={[styles.title, action && styles.titleWithAction]}
+          style={[styles.title, { minWidth }, action && styles.titleWithAction]}
         >
           {title}
         </Text>
@@ -49,7 +53,13 @@ export function Section({ title, note, action, children }: SectionProps): ReactE
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
   // The action's touch target extends into the surrounding space, so headings stay evenly spaced.
   headerWithAction: { marginVertical: -11, marginRight: -SPACING.sm },
   title: { flex: 1 },

@@ -34,7 +34,7 @@ export function SelectField({
         aria-label={`${label}: ${text}`}
         style={[styles.box, Boolean(error) && styles.invalidBox]}
       >
-        <Text color={value ? 'text' : 'tertiary'} style={styles.value}>
+        <Text color={value ? 'text' : 'tertiary'} maxFontSizeMultiplier={1.5} style={styles.value}>
           {text}
         </Text>
         <Icon name="expand-more" color="secondary" />

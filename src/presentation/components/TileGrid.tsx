@@ -5,12 +5,14 @@ import { SPACING } from '../theme';
 interface TileGridProps extends AccessibilityProps {
   /** The column count at the default text size. Larger text gets fewer columns. */
   columns?: number;
+  /** Keeps `columns` at every text size, for tiles with little or no text. */
+  fixed?: boolean;
   children: ReactNode;
 }
 
-export function TileGrid({ columns = 4, children, ...props }: TileGridProps): ReactElement {
+export function TileGrid({ columns = 4, fixed, children, ...props }: TileGridProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const columnCount = Math.ceil(columns / Math.max(1, fontScale));
+  const columnCount = fixed ? columns : Math.ceil(columns / Math.max(1, fontScale));
   // Rounded down, so that floating-point error cannot wrap the last column.
   const width = `${Math.floor(10_000 / columnCount - 1) / 100}%` as const;
   return (

@@ -23,6 +23,7 @@ export function LevelSelector({ appliance, control }: ControlProps): ReactElemen
     <Section title={label} note={`${control.settings.level} of ${levelCount}`}>
       <Card style={styles.card}>
         <TileGrid
+          fixed
           role="radiogroup"
           aria-label={label}
           columns={Math.min(levelCount, MAX_COLUMN_COUNT)}

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   mark: {
     justifyContent: 'center',
     marginVertical: -12,
+    paddingVertical: 12,
     marginLeft: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.md,

@@ -32,7 +32,8 @@ export function GreetingHeader({ onAddDevice }: { onAddDevice?: () => void }): R
       <View style={styles.row}>
         <View accessible role="heading" style={styles.grow}>
           <Text variant="detail" color="secondary" maxFontSizeMultiplier={1.3}>
-            {getGreeting(hour)},
+            {getGreeting(hour)}
+            {displayName && ','}
           </Text>
           <Text
             variant="headline"

@@ -61,7 +61,7 @@ export function ActiveEvent({
   return (
     <View testID="active-event" style={styles.event}>
       <HeroCard
-        caption={`Active ${formatClockTime(event.startAt)}–${formatClockTime(event.endAt)} · ${formatOffset(event.offsetC, unit)} offset`}
+        caption={`Active ${formatClockTime(event.startAt)}–${formatClockTime(event.endAt)} · Eases off by ${formatOffset(event.offsetC, unit)}`}
         figure={`${formatTimeLeft(event.endAt, nowMs)} left`}
         action={isTakingPart ? optOutAction : undefined}
       />

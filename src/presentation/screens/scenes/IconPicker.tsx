@@ -18,7 +18,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
   return (
     <Field label="Icon">
       <Card style={styles.card}>
-        <TileGrid columns={5} role="radiogroup" aria-label="Icon">
+        <TileGrid fixed columns={5} role="radiogroup" aria-label="Icon">
           {SCENE_ICONS.map(icon => (
             <Touchable
               key={icon}

@@ -43,6 +43,6 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 6, marginVertical: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: SPACING.xs },
   text: { flex: 1 },
 });
