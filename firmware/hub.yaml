@@ -28,6 +28,9 @@ hearthbeam:
 
 wifi:
   enable_on_boot: false
+  # This timeout counts from boot, so a new hub that had been powered for longer would reboot on
+  # receiving its Wi-Fi settings. In service mode, mqtt's reboot_timeout covers a lost network.
+  reboot_timeout: 0s
 
 esp32_ble:
   enable_on_boot: false
