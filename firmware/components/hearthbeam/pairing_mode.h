@@ -1,6 +1,7 @@
 #pragma once
 
 #include <esp_gap_ble_api.h>
+#include <esp_wifi.h>
 
 #include "credentials.h"
 #include "esphome/components/esp32_ble_server/ble_server.h"
@@ -20,6 +21,9 @@ class PairingMode {
     create_claim_service_();
     // Clears memory only, so the saved network survives an abandoned pairing.
     wifi::global_wifi_component->clear_sta();
+    // Enabling Wi-Fi starts a scan for the saved SSID alone. The phone would read its result as the
+    // whole network list while the requested scan is still running.
+    esp_wifi_scan_stop();
     esp32_ble::global_ble->enable();
     improv_ble::global_improv_component->start();
   }
@@ -66,13 +70,15 @@ class PairingMode {
   void create_claim_service_() {
     constexpr auto READ = Characteristic::PROPERTY_READ;
     constexpr auto READ_WRITE = READ | Characteristic::PROPERTY_WRITE;
+    // The Bluetooth stack enforces permissions, not properties, and the default allows writes.
+    constexpr esp_gatt_perm_t READ_ONLY = ESP_GATT_PERM_READ;
     auto *server = esp32_ble_server::global_ble_server;
     auto *service = server->create_service(build_uuid_(0));
-    auto *serial = service->create_characteristic(build_uuid_(1), READ);
-    fingerprint_ = service->create_characteristic(build_uuid_(2), READ);
+    auto *serial = service->create_characteristic(build_uuid_(1), READ, READ_ONLY);
+    fingerprint_ = service->create_characteristic(build_uuid_(2), READ, READ_ONLY);
     claim_ = service->create_characteristic(build_uuid_(3), READ_WRITE);
     networks_ = service->create_characteristic(build_uuid_(4), READ_WRITE);
-    secure_ = service->create_characteristic(build_uuid_(5), READ);
+    secure_ = service->create_characteristic(build_uuid_(5), READ, READ_ONLY);
 
     std::array<uint8_t, 6> mac;
     get_mac_address_raw(mac.data());
