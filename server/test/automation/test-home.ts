@@ -15,7 +15,7 @@ import { setUpEnvironment, type TestEnvironment, type TestHub } from '../support
 import type { TestUser } from '../support/test-user';
 import { waitUntil } from '../support/wait-until';
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 /** Each test starts on a Monday at 06:00 UTC, with one replica and no users or events. */
 export function setUpIsolatedEnvironment(settings: Record<string, string> = {}) {
