@@ -110,6 +110,23 @@ test('one press finds an air conditioner, and the app then follows its remote', 
   expect(hub.frameCount).toBe(frameCount);
 });
 
+test('one press finds a TV, which is confirmed with a second key and then with power', async ({
+  page,
+  account,
+}) => {
+  const { hub, appliance: tv } = await startAdding(page, account, 'TV', { type: 'tv' });
+
+  await getRow(page, 'Find it with one press').click();
+  await pressWhenListening(page, hub, tv, 'power');
+  for (const keyName of ['volume up', 'power']) {
+    await getButton(page, `Send “${keyName}”`).click();
+    await getButton(page, 'Yes').click();
+  }
+
+  await expectHeading(page, 'Name your appliance');
+  expect(tv.received).toEqual(['power', 'volumeUp', 'power']);
+});
+
 test('an appliance of type "other" is controlled by its learned keys', async ({
   page,
   account,

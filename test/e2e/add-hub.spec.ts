@@ -165,10 +165,10 @@ test('a hub that misses the 90 s deadline offers Retry and Restart hub', async (
     await expect(page.getByRole('timer')).toHaveText(/^1:\d\d$/);
     await page.clock.fastForward(DURATIONS_MS.hubOnlineTimeout);
     await expectHeading(page, "The hub didn't come online");
+    await expectAccessible(page);
     await getButton(page, choice).click();
   }
 
-  await expectAccessible(page);
   await hub.enterPairingMode();
   await hub.setConditions({ isServerUnreachable: false });
   await getButton(page, 'The light is on').click();

@@ -29,7 +29,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactE
           {title}
         </Text>
         {note ? (
-          <Text variant="label" color="secondary">
+          <Text variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
             {note}
           </Text>
         ) : null}
@@ -40,7 +40,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactE
             disabled={action.disabled}
             style={styles.action}
           >
-            <Text variant="strong" color="primary">
+            <Text variant="strong" color="primary" maxFontSizeMultiplier={1.5}>
               {action.label}
             </Text>
           </Touchable>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
+    paddingVertical: 11,
     borderRadius: RADIUS.md,
   },
 });

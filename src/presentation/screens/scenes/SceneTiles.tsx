@@ -20,6 +20,9 @@ export function SceneTiles(): ReactElement | null {
   const navigation = useNavigation<StackNavigation<HomeStackParamList>>();
   const scenes = useResource(useScenesStore).data?.filter(scene => scene.actions.length > 0);
   if (!scenes?.length) return null;
+  const shownScenes = scenes.slice(0, MAX_TILE_COUNT);
+  // Three or six scenes fill rows of three.
+  const columnCount = shownScenes.length % 3 === 0 ? 3 : 4;
   return (
     <Section
       title="Scenes"
@@ -29,8 +32,8 @@ export function SceneTiles(): ReactElement | null {
         onPress: () => navigation.navigate('ScenesTab'),
       }}
     >
-      <TileGrid>
-        {scenes.slice(0, MAX_TILE_COUNT).map(scene => (
+      <TileGrid columns={columnCount}>
+        {shownScenes.map(scene => (
           <SceneTile key={scene.id} scene={scene} />
         ))}
       </TileGrid>
