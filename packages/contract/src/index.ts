@@ -1,3 +1,4 @@
+export * from './group-by';
 export * from './limits';
 export * from './routes';
 export * from './routes/route';

@@ -90,3 +90,7 @@ test('a daily schedule neither misses a day nor runs twice in one across a clock
     { numRuns: 500 },
   );
 });
+
+test.each(['constructor', '__proto__'])('%j is not a time zone', name => {
+  expect(findTimeZone(name)).toBeNull();
+});

@@ -1,7 +1,7 @@
-import type { ApplianceType } from '@hearthbeam/contract';
+import { groupBy, type ApplianceType } from '@hearthbeam/contract';
 import { getAcProtocolName, identifyAc, listAcBrands, listAcCandidates } from './ac';
 import { normalizeBrand } from './brands';
-import { groupBy, uniqueBy } from './collections';
+import { uniqueBy } from './collections';
 import { createKeyLibrary } from './keys/key-library';
 import { parseKeySetId } from './keys/key-set';
 import { loadBundledRows } from './keys/tables';

@@ -1,11 +1,11 @@
 import { NOTICE_TOPICS, routes } from '@hearthbeam/contract';
+import { findTimeZone } from '@hearthbeam/contract/next-run';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import { isActiveAt, listParticipantIds } from '../sharing/share-queries';
 import { changeAccount } from './change-account';
 import { deleteAccount, type DeletionDependencies } from './delete-account';
-import { findTimeZone } from './time-zones';
 import { requireUser } from './users';
 
 interface AccountDependencies extends DeletionDependencies {

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { LIMITS, type SignInResult } from '@hearthbeam/contract';
+import { findTimeZone } from '@hearthbeam/contract/next-run';
 import { nanoid } from 'nanoid';
-import { findTimeZone } from '../account/time-zones';
 import { convertToUser } from '../account/users';
 import type { Database } from '../db/database';
 import { hashSecret } from './hash-secret';

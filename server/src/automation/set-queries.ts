@@ -40,16 +40,3 @@ export async function updateRows<Table extends keyof Tables>(
       ${condition ? sql`and target.${sql.id(keyColumn)} = any(${keys}) and ${condition}` : sql``}
   `.execute(db);
 }
-
-export function groupBy<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
-}

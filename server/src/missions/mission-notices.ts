@@ -1,5 +1,6 @@
 import { DAY_MS } from '@hearthbeam/contract';
 import { formatLocalTime } from '@hearthbeam/contract/next-run';
+import { formatNames } from '../notices/format-names';
 import type { NoticeRequest } from '../notices/types';
 import { addMilliseconds } from '../runtime/clock';
 import type { Mission } from './mission-rows';
@@ -8,20 +9,11 @@ const MAX_NAMED_UNIT_COUNT = 5;
 const MISSION_NOTICE = { topic: 'missions', link: 'missions' } as const;
 const NO_UNIT_TEXT = 'None of your air conditioners that take part is on.';
 
-const listFormat = new Intl.ListFormat('en-GB');
-
 export interface NoticeRecipient {
   userId: string;
   timeZone: string;
   /** The included air conditioners that are believed to be on. */
   unitNames: string[];
-}
-
-function formatUnitNames(names: readonly string[]): string {
-  const otherCount = names.length - MAX_NAMED_UNIT_COUNT;
-  return listFormat.format(
-    otherCount > 0 ? [...names.slice(0, MAX_NAMED_UNIT_COUNT), `${otherCount} more`] : names,
-  );
 }
 
 function formatAdjustment({ offsetC, endAt }: Mission, timeZone: string): string {
@@ -39,7 +31,7 @@ export function createReminderNotice(
     title: `Energy mission at ${formatLocalTime(mission.startAt, timeZone)}`,
     body:
       unitNames.length > 0
-        ? `${formatUnitNames(unitNames)} ${adjustment}. You can opt out in Missions.`
+        ? `${formatNames(unitNames, MAX_NAMED_UNIT_COUNT)} ${adjustment}. You can opt out in Missions.`
         : `${NO_UNIT_TEXT} Any that is on at the start ${adjustment}.`,
     deduplicationKey: `mission-reminder:${mission.id}:${mission.startAt.getTime()}`,
     staleAt: mission.startAt,
@@ -56,7 +48,7 @@ export function createStartNotice(
     title: 'Energy mission started',
     body:
       unitNames.length > 0
-        ? `${formatUnitNames(unitNames)} ${formatAdjustment(mission, timeZone)}.`
+        ? `${formatNames(unitNames, MAX_NAMED_UNIT_COUNT)} ${formatAdjustment(mission, timeZone)}.`
         : `${NO_UNIT_TEXT} Nothing will change.`,
     deduplicationKey: `mission-start:${mission.id}`,
     staleAt: mission.endAt,

@@ -1,10 +1,11 @@
-import type {
-  ApplianceSettings,
-  MissionOverview,
-  MissionParticipation,
+import {
+  groupBy,
+  type ApplianceSettings,
+  type MissionOverview,
+  type MissionParticipation,
 } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
-import { anyOf, groupBy } from '../automation/set-queries';
+import { anyOf } from '../automation/set-queries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { getStoredTempC } from './command-results';

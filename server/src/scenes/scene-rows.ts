@@ -1,5 +1,6 @@
 import {
   getRunResult,
+  groupBy,
   type Scene,
   type SceneAction,
   type SceneRun,
@@ -7,7 +8,7 @@ import {
 } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
 import type { RunAction } from '../automation/runs';
-import { anyOf, groupBy } from '../automation/set-queries';
+import { anyOf } from '../automation/set-queries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { ApiError } from '../http/api-error';

@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@hearthbeam/contract';
+import { groupBy, MINUTE_MS } from '@hearthbeam/contract';
 import { getNextRun } from '@hearthbeam/contract/next-run';
 import { BATCH_SIZE, type Engine } from '../automation/engine';
 import { createRuns, type RunRequest } from '../automation/runs';
-import { anyOf, groupBy, updateRows } from '../automation/set-queries';
+import { anyOf, updateRows } from '../automation/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import {

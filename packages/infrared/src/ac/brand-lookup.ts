@@ -1,5 +1,5 @@
+import { groupBy } from '@hearthbeam/contract';
 import { createBrandMatcher, normalizeBrand, splitBrandList } from '../brands';
-import { groupBy } from '../collections';
 import { BRAND_FORMATS } from './brand-formats';
 import { PRESUMED_BRANDS } from './manufacturers';
 

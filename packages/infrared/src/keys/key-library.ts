@@ -1,6 +1,6 @@
-import type { KeyRole } from '@hearthbeam/contract';
+import { groupBy, type KeyRole } from '@hearthbeam/contract';
 import { createBrandMatcher, normalizeBrand } from '../brands';
-import { groupBy, sumBy, uniqueBy } from '../collections';
+import { sumBy, uniqueBy } from '../collections';
 import type { Candidate, KeyMatch, TypeLibrary } from '../types';
 import { decodeKeyCodes } from './decode';
 import {
