@@ -65,8 +65,8 @@ export async function startServer({
   const commands = startCommandService(context, { gateway });
   const codes = startCodes(context, { gateway, commands });
   const automation = startAutomation(context, { commands, notices });
-  const { listDependents, onAccessRevoked, onTimeZoneChanged } = automation;
-  const sharing = startSharing(context, { jobs, mailer, notices, onAccessRevoked });
+  const { listDependents, onAccessChanged, onLearnedKeyDeleted, onTimeZoneChanged } = automation;
+  const sharing = startSharing(context, { jobs, mailer, notices, onAccessChanged });
   startMissions(context, { commands, notices, http });
 
   async function onAppliancesDeleting(
@@ -78,7 +78,7 @@ export async function startServer({
   }
   registerHomeRoutes(context);
   registerHubRoutes(context, { gateway, onAppliancesDeleting });
-  registerApplianceRoutes(context, { onAppliancesDeleting, listDependents });
+  registerApplianceRoutes(context, { onAppliancesDeleting, onLearnedKeyDeleted, listDependents });
   registerAccountRoutes(context, {
     sessions,
     sharing,

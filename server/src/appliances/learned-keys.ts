@@ -3,8 +3,14 @@ import { formatIrCode } from '@hearthbeam/infrared';
 import { nanoid } from 'nanoid';
 import { parseIrCodeInput } from '../codes/ir-code';
 import type { ServerContext } from '../context';
+import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import { editAppliance } from './edit-appliance';
+
+export interface LearnedKeyDependencies {
+  /** Lets other features remove what refers to the key, in the same transaction. */
+  onLearnedKeyDeleted(transaction: Transaction, applianceId: string, keyId: string): Promise<void>;
+}
 
 /** Replaces the key that has the id of `savedKey`, and takes its role from any other key. */
 function replaceKey(keys: readonly LearnedKey[], savedKey: LearnedKey): LearnedKey[] {
@@ -38,7 +44,10 @@ export function addLearnedKey(
   return replaceKey([...keys, key], key);
 }
 
-export function registerLearnedKeyRoutes(context: ServerContext): void {
+export function registerLearnedKeyRoutes(
+  context: ServerContext,
+  { onLearnedKeyDeleted }: LearnedKeyDependencies,
+): void {
   const { api } = context;
 
   api.handle(routes.createLearnedKey, ({ userId, params, body }) =>
@@ -55,8 +64,9 @@ export function registerLearnedKeyRoutes(context: ServerContext): void {
   );
 
   api.handle(routes.deleteLearnedKey, ({ userId, params }) =>
-    editAppliance(context, userId, params.id, ({ learnedKeys }) => {
+    editAppliance(context, userId, params.id, async ({ learnedKeys }, transaction) => {
       const deletedKey = requireKey(learnedKeys, params.keyId);
+      await onLearnedKeyDeleted(transaction, params.id, deletedKey.id);
       return { learnedKeys: JSON.stringify(learnedKeys.filter(key => key !== deletedKey)) };
     }),
   );

@@ -6,14 +6,19 @@ import { changeHome } from '../homes/change-home';
 import { resolveRoomName } from '../homes/rooms';
 import { ApiError } from '../http/api-error';
 import { requireHubCapacity } from '../hubs/access';
+import { isActiveAt } from '../sharing/share-queries';
 import { requireOwnedAppliance } from './access';
 import { deleteAppliances, type OnAppliancesDeleting } from './deletion';
 import { editAppliance } from './edit-appliance';
-import { addLearnedKey, registerLearnedKeyRoutes } from './learned-keys';
+import {
+  addLearnedKey,
+  registerLearnedKeyRoutes,
+  type LearnedKeyDependencies,
+} from './learned-keys';
 import { getApplianceCapabilities } from './queries';
 import { updateApplianceSettings } from './states';
 
-interface ApplianceDependencies {
+interface ApplianceDependencies extends LearnedKeyDependencies {
   onAppliancesDeleting: OnAppliancesDeleting;
   listDependents(
     ownerId: string,
@@ -28,16 +33,11 @@ async function listMemberEmails(
 ): Promise<string[]> {
   const shares = await db
     .selectFrom('shares')
+    .where(isActiveAt(clock.now()))
     .innerJoin('shareAppliances', 'shareAppliances.shareId', 'shares.id')
     .select('memberEmail')
     .distinct()
     .where('applianceId', '=', applianceId)
-    .where(eb =>
-      eb.or([
-        eb('status', '=', 'accepted'),
-        eb('status', '=', 'pending').and('expiresAt', '>', clock.now()),
-      ]),
-    )
     .orderBy('memberEmail')
     .execute();
   return shares.map(share => share.memberEmail);
@@ -45,10 +45,10 @@ async function listMemberEmails(
 
 export function registerApplianceRoutes(
   context: ServerContext,
-  { onAppliancesDeleting, listDependents }: ApplianceDependencies,
+  { onAppliancesDeleting, onLearnedKeyDeleted, listDependents }: ApplianceDependencies,
 ): void {
   const { api, clock } = context;
-  registerLearnedKeyRoutes(context);
+  registerLearnedKeyRoutes(context, { onLearnedKeyDeleted });
 
   api.handle(routes.createAppliance, ({ userId, body: { power, ...fields } }) => {
     const { type, codeSetId } = fields;

@@ -1,9 +1,6 @@
+import { sql } from 'kysely';
 import type { Transaction } from '../db/transaction';
-import {
-  disableSchedules,
-  listSchedulesByAppliance,
-  refreshSchedules,
-} from '../schedules/schedule-targets';
+import { listSchedulesByAppliance, refreshSchedules } from '../schedules/schedule-targets';
 import { lockEngine, type Engine } from './engine';
 import { continueRuns, invalidateScenes } from './runs';
 import { anyOf } from './set-queries';
@@ -11,7 +8,9 @@ import { anyOf } from './set-queries';
 /** Keeps scenes and schedules consistent with changes that other features make in `transaction`. */
 export interface ApplianceDependents {
   beforeAppliancesDeleted(transaction: Transaction, applianceIds: readonly string[]): Promise<void>;
-  onAccessRevoked(
+  onLearnedKeyDeleted(transaction: Transaction, applianceId: string, keyId: string): Promise<void>;
+  /** Call after `appliance_members` has been updated. */
+  onAccessChanged(
     transaction: Transaction,
     memberId: string,
     applianceIds: readonly string[],
@@ -25,12 +24,39 @@ export interface ApplianceDependents {
   ): Promise<{ sceneNames: string[]; scheduleNames: string[] }>;
 }
 
+/** Removes the actions on `applianceIds` that match `actionFilter` from all scenes and schedules. */
+async function deleteActions(
+  engine: Engine,
+  transaction: Transaction,
+  applianceIds: readonly string[],
+  actionFilter = sql<boolean>`true`,
+): Promise<void> {
+  const { db } = transaction;
+  const schedules = await listSchedulesByAppliance(db, applianceIds);
+  const deletedActions = await db
+    .deleteFrom('sceneActions')
+    .using('scenes')
+    .whereRef('scenes.id', '=', 'sceneId')
+    .where('applianceId', '=', anyOf(applianceIds))
+    .where(actionFilter)
+    .returning(['sceneId', 'ownerId'])
+    .execute();
+  invalidateScenes(engine, transaction, deletedActions);
+
+  await db
+    .updateTable('schedules')
+    .set({ applianceId: null, userAction: null })
+    .where('applianceId', '=', anyOf(applianceIds))
+    .where(actionFilter)
+    .execute();
+  await refreshSchedules(engine, transaction, schedules);
+}
+
 export function createApplianceDependents(engine: Engine): ApplianceDependents {
   return {
     async beforeAppliancesDeleted(transaction, applianceIds) {
       await lockEngine(engine, transaction);
       const { db } = transaction;
-      const schedules = await listSchedulesByAppliance(db, applianceIds);
       const deletedSteps = await db
         .deleteFrom('runSteps')
         .where('applianceId', '=', anyOf(applianceIds))
@@ -39,28 +65,20 @@ export function createApplianceDependents(engine: Engine): ApplianceDependents {
         .execute();
       await continueRuns(engine, transaction, deletedSteps);
 
-      const deletedActions = await db
-        .deleteFrom('sceneActions')
-        .using('scenes')
-        .whereRef('scenes.id', '=', 'sceneId')
-        .where('applianceId', '=', anyOf(applianceIds))
-        .returning(['sceneId', 'ownerId'])
-        .execute();
-      invalidateScenes(engine, transaction, deletedActions);
-
-      await db
-        .updateTable('schedules')
-        .set({ applianceId: null, userAction: null })
-        .where('applianceId', '=', anyOf(applianceIds))
-        .execute();
-      await refreshSchedules(engine, transaction, schedules);
+      await deleteActions(engine, transaction, applianceIds);
     },
 
-    async onAccessRevoked(transaction, memberId, applianceIds) {
+    async onLearnedKeyDeleted(transaction, applianceId, keyId) {
+      await lockEngine(engine, transaction);
+      const pressesKey = sql<boolean>`user_action -> 'params' ->> 'keyId' = ${keyId}`;
+      await deleteActions(engine, transaction, [applianceId], pressesKey);
+    },
+
+    async onAccessChanged(transaction, memberId, applianceIds) {
       await lockEngine(engine, transaction);
       const schedules = await listSchedulesByAppliance(transaction.db, applianceIds);
       const memberSchedules = schedules.filter(schedule => schedule.ownerId === memberId);
-      await disableSchedules(engine, transaction, memberSchedules, 'access_revoked');
+      await refreshSchedules(engine, transaction, memberSchedules);
     },
 
     async onTimeZoneChanged(transaction, ownerId) {

@@ -31,7 +31,7 @@ export function listSchedulesByAppliance(
 }
 
 /** An off timer cannot be enabled again, so it is deleted instead. */
-export async function disableSchedules(
+async function disableSchedules(
   { live }: Engine,
   transaction: Transaction,
   schedules: readonly ScheduleRow[],

@@ -4,7 +4,11 @@ import { requireUser } from '../account/users';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
-import { registerInvitationRoute, type InvitationDependencies } from './invitations';
+import {
+  deleteInvitationNotices,
+  registerInvitationRoute,
+  type InvitationDependencies,
+} from './invitations';
 import { registerMembershipRoutes, type MembershipDependencies } from './memberships';
 import { isActiveAt, listParticipantIds, listShares, type ShareFilter } from './share-queries';
 
@@ -61,11 +65,13 @@ export function startSharing(
       const userIds = await listParticipantIds(transaction.db, eb =>
         eb.and([isAffected(eb), isActiveAt(clock.now())(eb)]),
       );
-      await transaction.db
+      const deletedShares = await transaction.db
         .deleteFrom('shares')
         .where(isAffected)
         .where(sql<boolean>`not exists (select from share_appliances where share_id = shares.id)`)
+        .returning(['id', 'ownerId'])
         .execute();
+      await deleteInvitationNotices(live, transaction, deletedShares);
       transaction.afterCommit(() => live.invalidate(userIds, 'shares', 'homes'));
     },
 

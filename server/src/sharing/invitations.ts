@@ -10,6 +10,7 @@ import type { Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import type { JobQueues } from '../jobs/job-queues';
 import type { Mailer } from '../mail/mailer';
+import { formatNames } from '../notices/format-names';
 import type { NoticeService } from '../notices/types';
 import { addMilliseconds } from '../runtime/clock';
 import { isActiveAt, listShares, requireShare } from './share-queries';
@@ -103,10 +104,26 @@ async function storeInvitation(
 
 /** Names the owner's address too, because anyone can choose any display name. */
 function describeInvitation({ ownerName, ownerEmail, applianceNames }: Share): string {
-  const unlistedCount = applianceNames.length - MAX_LISTED_NAME_COUNT;
-  const names = applianceNames.slice(0, MAX_LISTED_NAME_COUNT);
-  if (unlistedCount > 0) names.push(`${unlistedCount} more`);
-  return `${ownerName} (${ownerEmail}) invited you to control ${new Intl.ListFormat('en-GB').format(names)}.`;
+  return `${ownerName} (${ownerEmail}) invited you to control ${formatNames(applianceNames, MAX_LISTED_NAME_COUNT)}.`;
+}
+
+/** Also cancels the notices' pushes that have not been delivered. */
+export async function deleteInvitationNotices(
+  live: ServerContext['live'],
+  transaction: Transaction,
+  shares: readonly Pick<Share, 'id' | 'ownerId'>[],
+): Promise<void> {
+  if (shares.length === 0) return;
+  const ownerIds = shares.map(share => share.ownerId);
+  const shareIds = shares.map(share => share.id);
+  const notices = await transaction.db
+    .deleteFrom('notices')
+    .where('senderId', 'in', ownerIds)
+    .where('deduplicationKey', 'in', shareIds)
+    .returning('userId')
+    .execute();
+  const userIds = notices.map(notice => notice.userId);
+  transaction.afterCommit(() => live.invalidate(userIds, 'notices'));
 }
 
 export function registerInvitationRoute(

@@ -5,11 +5,12 @@ import type { Database } from '../db/database';
 import { runTransaction, type Transaction } from '../db/transaction';
 import { lockHome } from '../homes/lock-home';
 import { ApiError } from '../http/api-error';
+import { deleteInvitationNotices } from './invitations';
 import { listParticipantIds, requireShare, type ShareFilter } from './share-queries';
 
 export interface MembershipDependencies {
-  /** Runs once the member's access to `applianceIds` is removed, in the same transaction. */
-  onAccessRevoked(
+  /** Runs once the member's access to `applianceIds` is granted or removed, in the same transaction. */
+  onAccessChanged(
     transaction: Transaction,
     memberId: string,
     applianceIds: string[],
@@ -56,7 +57,7 @@ async function removeAccess(
 
 export function registerMembershipRoutes(
   { api, db, clock, live }: ServerContext,
-  { onAccessRevoked }: MembershipDependencies,
+  { onAccessChanged }: MembershipDependencies,
 ): void {
   /** Runs `change` on the share, as it is once its home is locked, and tells both sides. */
   function changeShare<Result>(
@@ -80,26 +81,23 @@ export function registerMembershipRoutes(
     status: 'declined' | 'revoked',
   ): Promise<void> {
     await transaction.db.updateTable('shares').set({ status }).where('id', '=', id).execute();
-    const notice = await transaction.db
-      .deleteFrom('notices')
-      .where(eb => eb.and({ senderId: ownerId, deduplicationKey: id }))
-      .returning('userId')
-      .executeTakeFirst();
-    if (notice) transaction.afterCommit(() => live.invalidate([notice.userId], 'notices'));
+    await deleteInvitationNotices(live, transaction, [{ id, ownerId }]);
     if (!memberId) return;
     const removedIds = await removeAccess(transaction.db, memberId, applianceIds);
-    if (removedIds.length > 0) await onAccessRevoked(transaction, memberId, removedIds);
+    if (removedIds.length > 0) await onAccessChanged(transaction, memberId, removedIds);
   }
 
   api.handle(routes.acceptShare, async ({ userId, params }) => {
     const { email } = await requireUser(db, userId);
-    return changeShare(params.id, isReceivedBy(email), (transaction, share) => {
+    return changeShare(params.id, isReceivedBy(email), async (transaction, share) => {
       if (share.status === 'expired')
         throw new ApiError(
           'expired',
           `That invitation has expired. Ask ${share.ownerName} for a new one.`,
         );
-      return grantAccess(transaction.db, share, userId);
+      const acceptedShare = await grantAccess(transaction.db, share, userId);
+      await onAccessChanged(transaction, userId, share.applianceIds);
+      return acceptedShare;
     });
   });
 

@@ -150,10 +150,55 @@ describe('revoking a share', () => {
     await expect(saveSchedule(member, scene)).rejects.toMatchObject({ code: 'conflict' });
   });
 
+  test('and sharing again leaves them disabled, and lets the member enable them', async () => {
+    await home.owner.shareWith(member, [home.ac]);
+
+    const [schedule] = await listSchedules(member);
+    expect(schedule).toMatchObject({ enabled: false, disabledReason: null });
+    expect(await enableSchedule(member, schedule)).toMatchObject({ enabled: true });
+  });
+
   test("hides a later change of the home's time zone from the member", async () => {
     await setHomeTimeZone('Asia/Tokyo');
 
     expect(await listSchedules(member)).toMatchObject([{ timeZone: 'UTC' }, { timeZone: 'UTC' }]);
+  });
+});
+
+describe('removing a learned key', () => {
+  async function addKeyAction() {
+    const { learnedKeys } = await home.owner.call(routes.createLearnedKey, {
+      params: home.ac,
+      body: { label: 'Turbo', irCode: `9000 4500 ${'560 1690 '.repeat(32)}560` },
+    });
+    const params = { keyId: learnedKeys.at(-1)!.id };
+    return { applianceId: home.ac.id, action: 'pressLearned', params, delaySec: 0 } as const;
+  }
+
+  function deleteKey({ keyId }: { keyId: string }) {
+    return home.owner.call(routes.deleteLearnedKey, { params: { id: home.ac.id, keyId } });
+  }
+
+  test('removes only its actions from a scene', async () => {
+    const [keyAction, otherKeyAction] = [await addKeyAction(), await addKeyAction()];
+    await saveScene(home.owner, [keyAction, action, otherKeyAction]);
+
+    await deleteKey(keyAction.params);
+
+    expect(await listScenes(home.owner)).toMatchObject([{ actions: [action, otherKeyAction] }]);
+  });
+
+  test('disables only the schedules that press it', async () => {
+    const keyAction = await addKeyAction();
+    await saveSchedule(home.owner, keyAction);
+    await saveSchedule(home.owner, action);
+
+    await deleteKey(keyAction.params);
+
+    expect(await listSchedules(home.owner)).toMatchObject([
+      { enabled: false, disabledReason: 'target_deleted' },
+      { enabled: true },
+    ]);
   });
 });
 

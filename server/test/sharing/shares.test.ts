@@ -180,6 +180,12 @@ describe('ending', () => {
     expect(await member.call(routes.listNotices)).toEqual({ notices: [] });
   });
 
+  test("deleting an invitation's last appliance removes its notice", async () => {
+    const { applianceIds } = await sendInvitation();
+    for (const id of applianceIds) await owner.call(routes.deleteAppliance, { params: { id } });
+    expect(await member.call(routes.listNotices)).toEqual({ notices: [] });
+  });
+
   test('revoking one of two overlapping shares keeps what the other covers', async () => {
     await owner.shareWith(member, [bedroom]);
     await deleteShare(await owner.shareWith(member, [bedroom, kitchen]));
