@@ -4,6 +4,7 @@ export * from './routes';
 export * from './routes/route';
 export * from './rules/appliance-defaults';
 export type { CommandPlan, ControlledAppliance, Transmission } from './rules/command-plan';
+export * from './rules/display-name';
 export { applyKeyPress, hasLevelControl } from './rules/key-control';
 export * from './rules/plan-command';
 export * from './rules/run-result';

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { LIMITS, type SignInResult } from '@hearthbeam/contract';
+import { getDefaultDisplayName, type SignInResult } from '@hearthbeam/contract';
 import { findTimeZone } from '@hearthbeam/contract/next-run';
 import { nanoid } from 'nanoid';
 import { convertToUser } from '../account/users';
@@ -44,7 +44,7 @@ export async function signInVerifiedEmail(
     .values({
       id: nanoid(),
       email,
-      displayName: email.slice(0, Math.min(email.indexOf('@'), LIMITS.nameLength)),
+      displayName: getDefaultDisplayName(email),
       timeZone: findTimeZone(timeZone) ?? 'UTC',
       createdAt: now,
     })

@@ -40,5 +40,5 @@ test('concurrent changes to different notification settings are all kept', async
 
 test('a long address gives a display name within the name limit', async () => {
   const { user } = await environment.signIn({ email: `${'a'.repeat(60)}@example.com` });
-  expect(user.displayName).toBe('a'.repeat(40));
+  expect(user.displayName).toBe('A'.padEnd(40, 'a'));
 });

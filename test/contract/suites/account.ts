@@ -23,7 +23,7 @@ export function defineAccountTests(backend: Backend) {
 
     expect(user).toMatchObject({
       email: 'first@example.com',
-      displayName: 'first',
+      displayName: 'First',
       missionOptIn: false,
     });
     expect(await new ApiClient(backend.apiUrl, token).call(routes.listHomes)).toMatchObject({

@@ -1,4 +1,9 @@
-import { DURATIONS_MS, type SignInResult, type User } from '@hearthbeam/contract';
+import {
+  DURATIONS_MS,
+  getDefaultDisplayName,
+  type SignInResult,
+  type User,
+} from '@hearthbeam/contract';
 import { findTimeZone } from '@hearthbeam/contract/next-run';
 import { customAlphabet, nanoid } from 'nanoid';
 import { ApiError } from '../../../server/src/http/api-error';
@@ -12,7 +17,7 @@ function createUser(state: FakeState, email: string, timeZone: string): User {
   const user = {
     id: nanoid(),
     email,
-    displayName: email.slice(0, email.indexOf('@')),
+    displayName: getDefaultDisplayName(email),
     timeZone: findTimeZone(timeZone) ?? 'UTC',
     missionOptIn: false,
     noticeSettings: { missions: true, schedules: true, invitations: true },
