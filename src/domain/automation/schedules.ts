@@ -96,7 +96,7 @@ export function describeDisabledReason({
     return 'Off because it uses an appliance that is no longer shared with you.';
   }
   if (targetType === 'scene' && targetRef) return 'Off because its scene has no actions left.';
-  const deletedTarget = targetType === 'scene' ? 'scene' : 'appliance';
+  const deletedTarget = targetType === 'scene' ? 'scene' : 'appliance or key';
   return `Off because its ${deletedTarget} was deleted. Choose something else for it to run.`;
 }
 

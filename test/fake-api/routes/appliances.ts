@@ -40,17 +40,19 @@ export function requireHubCapacity(
 }
 
 /** The scheduler disables the schedules that this leaves without an action. */
-export function deleteAppliance(state: FakeState, applianceId: string): void {
-  state.appliances = state.appliances.filter(({ id }) => id !== applianceId);
+function deleteActions(state: FakeState, isDeleted: (action: CommandTarget) => boolean): void {
   for (const scene of state.scenes) {
-    scene.actions = scene.actions.filter(action => action.applianceId !== applianceId);
+    scene.actions = scene.actions.filter(action => !isDeleted(action));
   }
   for (const schedule of state.schedules) {
     const { targetRef } = schedule;
-    if (targetRef && 'applianceId' in targetRef && targetRef.applianceId === applianceId) {
-      schedule.targetRef = null;
-    }
+    if (targetRef && 'applianceId' in targetRef && isDeleted(targetRef)) schedule.targetRef = null;
   }
+}
+
+export function deleteAppliance(state: FakeState, applianceId: string): void {
+  state.appliances = state.appliances.filter(({ id }) => id !== applianceId);
+  deleteActions(state, action => action.applianceId === applianceId);
   for (const share of state.shares) {
     share.applianceIds = share.applianceIds.filter(id => id !== applianceId);
   }
@@ -163,6 +165,10 @@ export const applianceHandlers = {
     setLearnedKeys(
       appliance,
       appliance.learnedKeys.filter(other => other !== key),
+    );
+    deleteActions(
+      state,
+      target => target.action === 'pressLearned' && target.params.keyId === key.id,
     );
     return serializeAppliance(state, appliance);
   },
