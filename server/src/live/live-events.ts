@@ -43,7 +43,7 @@ export function createLiveEvents(
     },
   );
   limitConnections(io.engine, clock);
-  const eventTopic = bus.openTopic<[userId: string, event: LiveEvent]>('live-event');
+  const eventTopic = bus.openTopic<[userIds: string[], event: LiveEvent]>('live-event');
   const broadcastTopic = bus.openTopic<LiveEvent>('live-broadcast');
   const sessionEndTopic = bus.openTopic<string>('live-session-end');
   const pendingEventsByUserId = new Map<string, LiveEvent[]>();
@@ -52,6 +52,14 @@ export function createLiveEvents(
     for (const [userId, events] of pendingEventsByUserId)
       io.to(userId).emit(LIVE_EVENTS_NAME, events);
     pendingEventsByUserId.clear();
+  }
+
+  function queueEvent(userId: string, event: LiveEvent): void {
+    if (!io.sockets.adapter.rooms.has(userId)) return;
+    if (pendingEventsByUserId.size === 0) process.nextTick(flushEvents);
+    const events = pendingEventsByUserId.get(userId) ?? [];
+    events.push(event);
+    pendingEventsByUserId.set(userId, events);
   }
 
   function disconnectSession(sessionId: string): void {
@@ -87,12 +95,8 @@ export function createLiveEvents(
     else socket.disconnect(true);
   });
 
-  eventTopic.subscribe(([userId, event]) => {
-    if (!io.sockets.adapter.rooms.has(userId)) return;
-    if (pendingEventsByUserId.size === 0) process.nextTick(flushEvents);
-    const events = pendingEventsByUserId.get(userId) ?? [];
-    events.push(event);
-    pendingEventsByUserId.set(userId, events);
+  eventTopic.subscribe(([userIds, event]) => {
+    for (const userId of userIds) queueEvent(userId, event);
   });
   broadcastTopic.subscribe(event => io.emit(LIVE_EVENTS_NAME, [event]));
   sessionEndTopic.subscribe(disconnectSession);
@@ -105,7 +109,7 @@ export function createLiveEvents(
   });
 
   function publish(userIds: readonly string[], event: LiveEvent): void {
-    for (const userId of new Set(userIds)) eventTopic.publish([userId, event]);
+    if (userIds.length > 0) eventTopic.publish([[...new Set(userIds)], event]);
   }
 
   return {

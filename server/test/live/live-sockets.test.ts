@@ -28,7 +28,7 @@ test("a phone that never reads is dropped, and the user's other phone is not", a
   // The events total 20 MB, of which the kernel's socket buffers hold the first few.
   const event = { type: 'invalidate', resource: 'homes', padding: 'x'.repeat(200_000) };
   for (let index = 0; index < eventCount; index++) {
-    bus.openTopic('live-event').publish([user.user.id, event]);
+    bus.openTopic('live-event').publish([[user.user.id], event]);
     await waitUntil('the other phone to receive the event', () => events.pop());
   }
 
