@@ -3,7 +3,7 @@ import type { Transaction } from '../db/transaction';
 import { listSchedulesByAppliance, refreshSchedules } from '../schedules/schedule-targets';
 import { lockEngine, type Engine } from './engine';
 import { continueRuns, invalidateScenes } from './runs';
-import { anyOf } from './set-queries';
+import { anyOf } from '../db/set-queries';
 
 /** Keeps scenes and schedules consistent with changes that other features make in `transaction`. */
 export interface ApplianceDependents {

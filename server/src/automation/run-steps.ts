@@ -5,7 +5,7 @@ import { addMilliseconds } from '../runtime/clock';
 import { SERVER_UNAVAILABLE_ERROR } from '../schedules/schedule-results';
 import { BATCH_SIZE, isHubStatusKnown, type Engine } from './engine';
 import { continueRuns, invalidateScenes } from './runs';
-import { anyOf, updateRows } from './set-queries';
+import { anyOf, updateRows } from '../db/set-queries';
 
 /** A run resumes after a restart, unless its next step is this late. */
 const MAX_STEP_LATENESS_MS = 15 * MINUTE_MS;

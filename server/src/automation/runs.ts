@@ -5,7 +5,7 @@ import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import { recordScheduleResults } from '../schedules/schedule-results';
 import type { Engine } from './engine';
-import { anyOf } from './set-queries';
+import { anyOf } from '../db/set-queries';
 
 export interface RunAction {
   applianceId: string;

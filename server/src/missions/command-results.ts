@@ -1,7 +1,7 @@
 import { COMMAND_ERRORS, SECOND_MS, type ApplianceSettings } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import { BATCH_SIZE, type Engine } from '../automation/engine';
-import { updateRows } from '../automation/set-queries';
+import { updateRows } from '../db/set-queries';
 import type { MissionUnitStatus } from '../db/tables/missions';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';

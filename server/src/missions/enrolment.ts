@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { BATCH_SIZE, type Engine } from '../automation/engine';
-import { updateRows } from '../automation/set-queries';
+import { updateRows } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { MissionUnitStatus } from '../db/tables/missions';
 import type { Transaction } from '../db/transaction';

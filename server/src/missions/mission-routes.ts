@@ -1,7 +1,7 @@
 import { routes, type MissionOverview } from '@hearthbeam/contract';
 import { requireOwnedAppliance } from '../appliances/access';
 import { runUserTransaction, type Engine } from '../automation/engine';
-import { anyOf } from '../automation/set-queries';
+import { anyOf } from '../db/set-queries';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { PeriodicTask } from '../runtime/periodic-tasks';

@@ -5,7 +5,7 @@ import {
   type MissionParticipation,
 } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
-import { anyOf } from '../automation/set-queries';
+import { anyOf } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { getStoredTempC } from './command-results';

@@ -3,7 +3,7 @@ import { HOUR_MS, type ApplianceSettings, type MissionAdjustment } from '@hearth
 import { sql } from 'kysely';
 import { updateApplianceSettings } from '../appliances/states';
 import { BATCH_SIZE, isHubStatusKnown, type Engine } from '../automation/engine';
-import { anyOf, updateRows } from '../automation/set-queries';
+import { anyOf, updateRows } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import { getStoredTempC, RETRY_INTERVAL_MS } from './command-results';

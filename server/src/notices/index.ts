@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, routes } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import { nanoid } from 'nanoid';
 import type { ServerContext } from '../context';
+import { anyOf } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { JobQueues } from '../jobs/job-queues';
 import { addMilliseconds } from '../runtime/clock';
@@ -55,7 +56,7 @@ function registerInboxRoutes({ api, db, live }: ServerContext): void {
       .updateTable('notices')
       .set({ read: true })
       .where(eb => eb.and({ userId, read: false }))
-      .where('id', '=', sql<string>`any(${body.ids})`)
+      .where('id', '=', anyOf(body.ids))
       .executeTakeFirstOrThrow();
     if (numUpdatedRows > 0n) live.invalidate([userId], 'notices');
     return {};

@@ -8,7 +8,7 @@ import {
 } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
 import type { RunAction } from '../automation/runs';
-import { anyOf } from '../automation/set-queries';
+import { anyOf } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { ApiError } from '../http/api-error';

@@ -2,7 +2,7 @@ import { groupBy, MINUTE_MS } from '@hearthbeam/contract';
 import { getNextRun } from '@hearthbeam/contract/next-run';
 import { BATCH_SIZE, type Engine } from '../automation/engine';
 import { createRuns, type RunRequest } from '../automation/runs';
-import { anyOf, updateRows } from '../automation/set-queries';
+import { anyOf, updateRows } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import {

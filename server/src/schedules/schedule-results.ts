@@ -1,6 +1,6 @@
 import { HOUR_MS, type RunResult } from '@hearthbeam/contract';
 import type { Engine } from '../automation/engine';
-import { updateRows } from '../automation/set-queries';
+import { updateRows } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 

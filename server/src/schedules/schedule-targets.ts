@@ -2,7 +2,7 @@ import type { Schedule } from '@hearthbeam/contract';
 import { formatLocalTime, getNextRun } from '@hearthbeam/contract/next-run';
 import { sql } from 'kysely';
 import type { Engine } from '../automation/engine';
-import { anyOf, updateRows } from '../automation/set-queries';
+import { anyOf, updateRows } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { Transaction } from '../db/transaction';
 import type { ScheduleRow } from './schedule-rows';

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, routes, type User } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import { requireUser } from '../account/users';
 import type { ServerContext } from '../context';
+import { anyOf } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import {
@@ -56,7 +57,7 @@ export function startSharing(
     async releaseAppliances(transaction, applianceIds) {
       const rows = await transaction.db
         .deleteFrom('shareAppliances')
-        .where('applianceId', '=', sql<string>`any(${applianceIds})`)
+        .where('applianceId', '=', anyOf(applianceIds))
         .returning('shareId')
         .execute();
       if (rows.length === 0) return;
