@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema, idSchema } from '../schemas/common';
+import { emptySchema } from '../schemas/common';
 import { scheduleInputSchema, scheduleSchema } from '../schemas/schedules';
 import type { Route } from './route';
 
