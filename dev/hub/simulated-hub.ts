@@ -189,7 +189,7 @@ export class SimulatedHub extends EventEmitter<SimulatedHubEvents> {
 
   private transmit(id: string, hz: number, us: number[]): void {
     const startedAt = performance.now();
-    const finish = (): void => {
+    const finishTransmission = (): void => {
       const transmission = { id, hz, us, startedAt, endedAt: performance.now() };
       if (this.transmissions.push(transmission) > MAX_LOGGED_TRANSMISSIONS) {
         this.transmissions.shift();
@@ -198,8 +198,8 @@ export class SimulatedHub extends EventEmitter<SimulatedHubEvents> {
       this.emit('transmit', transmission);
       this.acknowledge(id, 'ok');
     };
-    if (this.ackDelayMs > 0) setTimeout(finish, this.ackDelayMs);
-    else finish();
+    if (this.ackDelayMs > 0) setTimeout(finishTransmission, this.ackDelayMs);
+    else finishTransmission();
   }
 
   private reboot(event: 'restart' | 'reset'): void {

@@ -7,7 +7,7 @@ import { exitWithError } from './operations/exit-with-error';
 import { parseDatabaseUrl } from './settings';
 
 /** Connects only when a command runs, so that `--help` needs no settings. */
-async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
+async function runWithDatabase<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
   const { db } = connectDatabase(parseDatabaseUrl(process.env), exitWithError);
   try {
     await migrateDatabase(db);
@@ -19,7 +19,7 @@ async function withDatabase<Result>(work: (db: Database) => Promise<Result>): Pr
 
 await new Command('admin')
   .description('Administer the Hearthbeam database at DATABASE_URL')
-  .addCommand(createMissionsCommand(withDatabase))
-  .addCommand(createCodesCommand(withDatabase))
+  .addCommand(createMissionsCommand(runWithDatabase))
+  .addCommand(createCodesCommand(runWithDatabase))
   .parseAsync()
   .catch(exitWithError);

@@ -10,7 +10,10 @@ const ROUTE_PATTERNS = (Object.entries(routes) as [RouteName, Route][]).map(([na
   pattern: new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
 }));
 
-function authenticate(state: FakeState, request: Request): { user: User; session: StoredSession } {
+function authenticateRequest(
+  state: FakeState,
+  request: Request,
+): { user: User; session: StoredSession } {
   const header = request.headers.get('authorization');
   const session = state.sessions.find(({ token }) => header === `Bearer ${token}`);
   if (!session) throw new ApiError('unauthorized', 'Sign in to continue.');
@@ -28,7 +31,7 @@ function callHandler(state: FakeState, request: Request, body: unknown): unknown
   const handler = handlers[name] as (request: object) => unknown;
   const response = handler({
     state,
-    ...(route.isPublic ? {} : authenticate(state, request)),
+    ...(route.isPublic ? {} : authenticateRequest(state, request)),
     params: pattern.exec(pathname)?.groups,
     query: route.query && parseInput(route.query, Object.fromEntries(searchParams)),
     body: route.body && parseInput(route.body, body),

@@ -59,7 +59,7 @@ export class Cluster {
     return Date.now() + this.clockOffsetMs;
   }
 
-  /** Call it inside `withCleanup`. */
+  /** Call it inside `runWithCleanup`. */
   async start() {
     const population = await createPopulation(POPULATION_SIZE);
     this.db = population.db;

@@ -1,6 +1,6 @@
 import { routes, MINUTE_MS, SECOND_MS } from '@hearthbeam/contract';
 import { aroundAll, expect, test, vi } from 'vitest';
-import { withCleanup } from '../../bench/support/cleanup';
+import { runWithCleanup } from '../../bench/support/cleanup';
 import { waitUntil } from '../../dev/wait-until';
 import { connectRawSocket } from '../../server/test/live/raw-socket';
 import { Cluster } from './cluster';
@@ -15,7 +15,7 @@ vi.setConfig({ testTimeout: 5 * MINUTE_MS });
 
 aroundAll(
   runSuite =>
-    withCleanup(async () => {
+    runWithCleanup(async () => {
       await cluster.start();
       await runSuite();
     }),

@@ -4,6 +4,7 @@ import {
   type HubProvisioner,
   type WifiNetwork,
 } from '../../../src/domain/device/hub-provisioner';
+import { sleep } from '../../../src/domain/sleep';
 import type { HubSnapshot, PhoneConditions } from '../../bench/protocol';
 import type { BenchClient } from '../bench-client';
 
@@ -16,10 +17,6 @@ const NETWORKS: WifiNetwork[] = [
   { ssid: 'Upstairs', rssi: -67, isSecured: true },
   { ssid: 'Guest', rssi: -78, isSecured: false },
 ];
-
-function sleep(milliseconds: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, milliseconds));
-}
 
 function isAdvertising({ status }: HubSnapshot): boolean {
   return status === 'pairing' || status === 'authorized';

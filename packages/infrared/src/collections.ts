@@ -1,7 +1,10 @@
 import { groupBy } from '@hearthbeam/contract';
 
 /** Keeps the first item of each key. */
-export function uniqueBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+export function deduplicateBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
   return [...groupBy(items, getKey).values()].map(([first]) => first);
 }
 

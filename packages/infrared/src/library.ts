@@ -1,7 +1,7 @@
 import { groupBy, type ApplianceType } from '@hearthbeam/contract';
 import { getAcProtocolName, identifyAc, listAcBrands, listAcCandidates } from './ac';
 import { normalizeBrand } from './brands';
-import { uniqueBy } from './collections';
+import { deduplicateBy } from './collections';
 import { createKeyLibrary } from './keys/key-library';
 import { parseKeySetId } from './keys/key-set';
 import { loadBundledRows } from './keys/tables';
@@ -43,7 +43,7 @@ function createAcLibrary(imported: readonly ImportedCodeSet[]): TypeLibrary {
           return protocol ? { codeSet, protocol } : [];
         },
       );
-      const candidates = uniqueBy(
+      const candidates = deduplicateBy(
         [...importedCandidates, ...listAcCandidates(brand)],
         ({ codeSet }) => codeSet,
       );
@@ -76,7 +76,7 @@ export function createCodeLibrary(imported: readonly ImportedCodeSet[]): CodeLib
 
   return {
     listBrands: type =>
-      uniqueBy(getLibrary(type).brands, normalizeBrand).sort(new Intl.Collator('en').compare),
+      deduplicateBy(getLibrary(type).brands, normalizeBrand).sort(new Intl.Collator('en').compare),
     listCandidates: (type, brand) =>
       getLibrary(type)
         .groupByPowerCode(brand)

@@ -3,7 +3,7 @@ import type { Transaction } from '../db/transaction';
 import { listSchedulesByAppliance, refreshSchedules } from '../schedules/schedule-targets';
 import { lockEngine, type Engine } from './engine';
 import { continueRuns, invalidateScenes } from './runs';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 
 /** Keeps scenes and schedules consistent with changes that other features make in `transaction`. */
 export interface ApplianceDependents {
@@ -37,7 +37,7 @@ async function deleteActions(
     .deleteFrom('sceneActions')
     .using('scenes')
     .whereRef('scenes.id', '=', 'sceneId')
-    .where('applianceId', '=', anyOf(applianceIds))
+    .where('applianceId', '=', matchAny(applianceIds))
     .where(actionFilter)
     .returning(['sceneId', 'ownerId'])
     .execute();
@@ -46,7 +46,7 @@ async function deleteActions(
   await db
     .updateTable('schedules')
     .set({ applianceId: null, userAction: null })
-    .where('applianceId', '=', anyOf(applianceIds))
+    .where('applianceId', '=', matchAny(applianceIds))
     .where(actionFilter)
     .execute();
   await refreshSchedules(engine, transaction, schedules);
@@ -59,7 +59,7 @@ export function createApplianceDependents(engine: Engine): ApplianceDependents {
       const { db } = transaction;
       const deletedSteps = await db
         .deleteFrom('runSteps')
-        .where('applianceId', '=', anyOf(applianceIds))
+        .where('applianceId', '=', matchAny(applianceIds))
         .where('status', 'in', ['waiting', 'running'])
         .returning('runId')
         .execute();

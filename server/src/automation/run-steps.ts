@@ -5,7 +5,7 @@ import { addMilliseconds } from '../runtime/clock';
 import { SERVER_UNAVAILABLE_ERROR } from '../schedules/schedule-results';
 import { BATCH_SIZE, isHubStatusKnown, type Engine } from './engine';
 import { continueRuns, invalidateScenes } from './runs';
-import { anyOf, updateRows } from '../db/set-queries';
+import { matchAny, updateRows } from '../db/set-queries';
 
 /** A run resumes after a restart, unless its next step is this late. */
 const MAX_STEP_LATENESS_MS = 15 * MINUTE_MS;
@@ -51,7 +51,7 @@ async function failRemainingSteps({ db }: Transaction, steps: readonly DueStep[]
   await db
     .updateTable('runSteps')
     .set({ status: 'failed', error: SERVER_UNAVAILABLE_ERROR, dueAt: null })
-    .where('runId', '=', anyOf(steps.map(step => step.runId)))
+    .where('runId', '=', matchAny(steps.map(step => step.runId)))
     .where('status', '=', 'waiting')
     .execute();
 }

@@ -5,7 +5,7 @@ import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import { recordScheduleResults } from '../schedules/schedule-results';
 import type { Engine } from './engine';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 
 export interface RunAction {
   applianceId: string;
@@ -82,7 +82,7 @@ async function finishRuns(
   );
   // A scene's run is kept for its per-action results.
   const singleActionRunIds = scheduledRuns.filter(run => !run.sceneId).map(run => run.id);
-  await transaction.db.deleteFrom('runs').where('id', '=', anyOf(singleActionRunIds)).execute();
+  await transaction.db.deleteFrom('runs').where('id', '=', matchAny(singleActionRunIds)).execute();
 }
 
 /** After `changedSteps` have ended or been removed, times each next step or finishes the run. */

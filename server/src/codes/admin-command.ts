@@ -5,7 +5,7 @@ import { importCodes } from './import/import-codes';
 import type { ImportOptions } from './import/read-remote-file';
 
 export function createCodesCommand(
-  withDatabase: <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>,
+  runWithDatabase: <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>,
 ): Command {
   const importCommand = new Command('import')
     .description("Add Flipper .ir remote files to this server's code library")
@@ -17,7 +17,7 @@ export function createCodesCommand(
     )
     .option('--brand <name>', 'brand of every file (default: inferred)')
     .action(async (paths: string[], options: ImportOptions) => {
-      const counts = await withDatabase(db => importCodes(db, paths, options, console.log));
+      const counts = await runWithDatabase(db => importCodes(db, paths, options, console.log));
       if (counts.failed > 0) process.exitCode = 1;
     });
   return new Command('codes')

@@ -41,14 +41,14 @@ export function startDispatcher(
 
   async function runNextCommand(hubId: string, work: HubWork): Promise<void> {
     const sentCommand = work.sentCommands.shift();
-    if (sentCommand) return executor.execute(sentCommand);
+    if (sentCommand) return executor.executeCommand(sentCommand);
 
     work.shouldClaim = false;
     const claimed = await store.claimNext(hubId);
     // An empty claim proves an empty queue only if no command became `sent` in the meantime.
     if (claimed?.hasSuccessor || work.sentCommands.length > 0) work.shouldClaim = true;
-    if (claimed?.hasAccess) await executor.execute(claimed);
-    else if (claimed) await executor.fail(claimed, COMMAND_ERRORS.noAccess);
+    if (claimed?.hasAccess) await executor.executeCommand(claimed);
+    else if (claimed) await executor.failCommand(claimed, COMMAND_ERRORS.noAccess);
   }
 
   async function runWork(hubId: string, work: HubWork): Promise<void> {

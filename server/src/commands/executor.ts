@@ -20,8 +20,8 @@ const OUTAGE_RETRY_DELAY_MS = 250;
 
 export interface CommandExecutor {
   /** Transmits a command that is stored as `sent`, and stores its outcome. */
-  execute(dispatched: DispatchedCommand): Promise<void>;
-  fail(dispatched: DispatchedCommand, error: string): Promise<void>;
+  executeCommand(dispatched: DispatchedCommand): Promise<void>;
+  failCommand(dispatched: DispatchedCommand, error: string): Promise<void>;
   /** Settles or corrects a command from the database alone, whichever replica sent it. */
   receiveUnexpectedAck(hubId: string, ack: HubAck): Promise<void>;
 }
@@ -49,7 +49,7 @@ export function createCommandExecutor(
   { gateway, store, announceSettled }: ExecutorDependencies,
 ): CommandExecutor {
   /** Returns false when nothing was stored. */
-  async function settle(
+  async function settleCommand(
     { command, appliance }: DispatchedCommand,
     outcome: Outcome,
   ): Promise<boolean> {
@@ -65,32 +65,35 @@ export function createCommandExecutor(
     return true;
   }
 
-  async function fail(dispatched: DispatchedCommand, error: string): Promise<void> {
-    await settle(dispatched, createFailedOutcome(dispatched.command, error));
+  async function failCommand(dispatched: DispatchedCommand, error: string): Promise<void> {
+    await settleCommand(dispatched, createFailedOutcome(dispatched.command, error));
   }
 
-  async function acknowledge(dispatched: DispatchedCommand, plan: CommandPlan): Promise<void> {
-    if (await settle(dispatched, createAckedOutcome(dispatched, plan, clock.now()))) return;
+  async function acknowledgeCommand(
+    dispatched: DispatchedCommand,
+    plan: CommandPlan,
+  ): Promise<void> {
+    if (await settleCommand(dispatched, createAckedOutcome(dispatched, plan, clock.now()))) return;
     const key = { id: dispatched.command.id, hubId: dispatched.hubId };
     const current = await retryDuringOutage(() => store.loadUnacked(key));
     if (!current) return;
     // The appliance's state changed after planning. A plan without frames can simply start again.
-    if (plan.transmissions.length > 0) await acknowledge(current, rebasePlan(plan, current));
-    else if (current.command.status === 'sent') await execute(current);
+    if (plan.transmissions.length > 0) await acknowledgeCommand(current, rebasePlan(plan, current));
+    else if (current.command.status === 'sent') await executeCommand(current);
   }
 
-  async function execute(dispatched: DispatchedCommand): Promise<void> {
+  async function executeCommand(dispatched: DispatchedCommand): Promise<void> {
     const plan = planDispatchedCommand(dispatched);
     const messages = plan && buildMessages(dispatched, plan.transmissions);
-    if (!messages) return fail(dispatched, COMMAND_ERRORS.unsupported);
-    if (messages.length === 0) return acknowledge(dispatched, plan);
+    if (!messages) return failCommand(dispatched, COMMAND_ERRORS.unsupported);
+    if (messages.length === 0) return acknowledgeCommand(dispatched, plan);
 
     const connection = gateway.getConnection(dispatched.hubId);
     const result = await connection?.sendMessages(messages, dispatched.sentAt.getTime());
     // Without an ack the command stays `sent`, until one arrives or the sweep fails it.
     if (!result || result === 'unacknowledged') return;
-    if (result === 'executed') await acknowledge(dispatched, plan);
-    else await fail(dispatched, describeDeliveryFailure(result));
+    if (result === 'executed') await acknowledgeCommand(dispatched, plan);
+    else await failCommand(dispatched, describeDeliveryFailure(result));
   }
 
   async function receiveUnexpectedAck(hubId: string, ack: HubAck): Promise<void> {
@@ -100,7 +103,7 @@ export function createCommandExecutor(
     const dispatched = await retryDuringOutage(() => store.loadUnacked(key));
     if (!dispatched) return;
     const result = DELIVERY_RESULT_BY_ACK[ack.result];
-    if (result !== 'executed') return fail(dispatched, describeDeliveryFailure(result));
+    if (result !== 'executed') return failCommand(dispatched, describeDeliveryFailure(result));
 
     // A newer state comes from a later command or correction, which the ack must not undo.
     if (dispatched.appliance.version !== dispatched.baseVersion) return;
@@ -109,9 +112,9 @@ export function createCommandExecutor(
     const transmissions = plan.transmissions.slice(0, frame.frameIndex + 1);
     const isComplete = transmissions.length === plan.transmissions.length;
     if (isComplete || dispatched.command.status === 'failed') {
-      await acknowledge(dispatched, rebasePlan({ ...plan, transmissions }, dispatched));
+      await acknowledgeCommand(dispatched, rebasePlan({ ...plan, transmissions }, dispatched));
     }
   }
 
-  return { execute, fail, receiveUnexpectedAck };
+  return { executeCommand, failCommand, receiveUnexpectedAck };
 }

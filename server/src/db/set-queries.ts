@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 
 /** The operand of `=` that matches any of `values`. Unlike `in`, it accepts an empty list. */
-export function anyOf(values: readonly string[]): RawBuilder<string> {
+export function matchAny(values: readonly string[]): RawBuilder<string> {
   return sql`any(${values})`;
 }
 

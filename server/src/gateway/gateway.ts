@@ -77,14 +77,14 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
     if (getConnection(hubId) === connection)
       return presence.storeLater(connection, connections.size);
     connections.set(hubId, connection);
-    presence.store(connection);
+    presence.storeConnection(connection);
   }
 
   function closeConnection(connection: HubConnection): void {
     connection.close();
     if (getConnection(connection.login.hubId) !== connection) return;
     connections.delete(connection.login.hubId);
-    presence.store(connection);
+    presence.storeConnection(connection);
   }
 
   /** A malformed message is ignored. */
@@ -140,7 +140,7 @@ export async function startGateway(context: ServerContext): Promise<HubGateway> 
     },
     async close() {
       for (const connection of connections.values()) closeConnection(connection);
-      await Promise.all([presence.flush(), broker.close(), listener.close()]);
+      await Promise.all([presence.flushConnections(), broker.close(), listener.close()]);
     },
   };
 }

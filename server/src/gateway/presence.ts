@@ -28,11 +28,11 @@ interface Presence {
    * Stores the connection's current state. `onStored` follows, unless the connection has been
    * superseded or revoked, in which case it is closed.
    */
-  store(connection: HubConnection): void;
+  storeConnection(connection: HubConnection): void;
   /** Stores a routine heartbeat. The more hubs are connected, the longer it waits to share a write. */
   storeLater(connection: HubConnection, connectionCount: number): void;
   /** Resolves when every write requested so far has ended. */
-  flush(): Promise<void>;
+  flushConnections(): Promise<void>;
 }
 
 /** Keeps each hub's status, last heartbeat and replica in the database. */
@@ -98,14 +98,14 @@ export function startPresence(
     else connection.close();
   }
 
-  function store(connection: HubConnection): void {
+  function storeConnection(connection: HubConnection): void {
     lastWrite = storePresence(connection);
   }
 
-  function flush(): Promise<void> {
+  function flushConnections(): Promise<void> {
     clearTimeout(delayTimer);
     delayTimer = undefined;
-    unstoredConnections.forEach(store);
+    unstoredConnections.forEach(storeConnection);
     return lastWrite;
   }
 
@@ -129,20 +129,20 @@ export function startPresence(
     recoveredAt = clock.now();
   });
   tasks.add('hub-presence', async () => {
-    await flush();
+    await flushConnections();
     await markSilentHubsOffline();
   });
 
   return {
-    store,
+    storeConnection,
     storeLater(connection, connectionCount) {
       unstoredConnections.add(connection);
       const delayMs = Math.min(
         connectionCount * HEARTBEAT_DELAY_MS_PER_HUB,
         MAX_HEARTBEAT_DELAY_MS,
       );
-      delayTimer ??= setTimeout(() => void flush(), delayMs);
+      delayTimer ??= setTimeout(() => void flushConnections(), delayMs);
     },
-    flush,
+    flushConnections,
   };
 }

@@ -49,7 +49,7 @@ function printMissions(missions: readonly Mission[], now: Date): void {
 }
 
 export function createMissionsCommand(
-  withDatabase: <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>,
+  runWithDatabase: <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>,
   clock: Clock = systemClock,
 ): Command {
   const command = new Command('missions')
@@ -72,7 +72,7 @@ export function createMissionsCommand(
         endAt: parseTimeOption('--end', options.end, options.timeZone, now),
         offsetC: parseOffsetOption(options.offset),
       };
-      await withDatabase(async db => {
+      await runWithDatabase(async db => {
         const result = await applySupplierEvent(
           db,
           { id, operation: 'create', windows: [window] },
@@ -91,7 +91,7 @@ export function createMissionsCommand(
     .option('--offset <degrees>', OFFSET_HELP)
     .option('--time-zone <name>', TIME_ZONE_HELP)
     .action((id: string, { start, end, offset, timeZone }: Partial<WindowOptions>) =>
-      withDatabase(async db => {
+      runWithDatabase(async db => {
         if (!start && !end && !offset) throw new Error('Pass --start, --end or --offset.');
         const now = clock.now();
         const [mission, ...otherMissions] = await requireOpenMissions(db, id, now);
@@ -112,7 +112,7 @@ export function createMissionsCommand(
     .command('cancel <id>')
     .description('Cancel an event; adjusted units are restored at once')
     .action((id: string) =>
-      withDatabase(async db => {
+      runWithDatabase(async db => {
         const now = clock.now();
         await requireOpenMissions(db, id, now);
         await applySupplierEvent(db, { id, operation: 'cancel', windows: [] }, now);
@@ -126,7 +126,7 @@ export function createMissionsCommand(
     .option('--all', 'include ended and cancelled events')
     .action(async ({ all }: { all?: boolean }) => {
       const now = clock.now();
-      const missions = await withDatabase(db => listMissions(db));
+      const missions = await runWithDatabase(db => listMissions(db));
       printMissions(
         missions.filter(mission => all || getStatus(mission, now) !== 'ended'),
         now,

@@ -1,7 +1,7 @@
 import { routes, type MissionOverview } from '@hearthbeam/contract';
 import { requireOwnedAppliance } from '../appliances/access';
 import { runUserTransaction, type Engine } from '../automation/engine';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { PeriodicTask } from '../runtime/periodic-tasks';
@@ -25,7 +25,7 @@ async function withdrawUnits(
   await db
     .updateTable('missionAdjustments')
     .set({ dueAt: now })
-    .where('applianceId', '=', anyOf(units.map(unit => unit.applianceId)))
+    .where('applianceId', '=', matchAny(units.map(unit => unit.applianceId)))
     .execute();
 }
 

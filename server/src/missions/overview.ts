@@ -5,7 +5,7 @@ import {
   type MissionParticipation,
 } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { getStoredTempC } from './command-results';
@@ -86,7 +86,7 @@ export async function loadOverview(
     .where(filter =>
       filter.or([
         filter('endAt', '>', now).and('isCancelled', '=', false),
-        filter('id', '=', anyOf(participations.map(participation => participation.missionId))),
+        filter('id', '=', matchAny(participations.map(participation => participation.missionId))),
       ]),
     )
     .orderBy('startAt')

@@ -3,7 +3,7 @@ import { HOUR_MS, type ApplianceSettings, type MissionAdjustment } from '@hearth
 import { sql } from 'kysely';
 import { updateApplianceSettings } from '../appliances/states';
 import { BATCH_SIZE, isHubStatusKnown, type Engine } from '../automation/engine';
-import { anyOf, updateRows } from '../db/set-queries';
+import { matchAny, updateRows } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import { getStoredTempC, RETRY_INTERVAL_MS } from './command-results';
@@ -161,7 +161,7 @@ export async function reconcileUnits(engine: Engine, transaction: Transaction): 
   const finishedIds = selectUnits('finish').map(unit => unit.applianceId);
   await transaction.db
     .deleteFrom('missionAdjustments')
-    .where('applianceId', '=', anyOf([...unreachableIds, ...finishedIds]))
+    .where('applianceId', '=', matchAny([...unreachableIds, ...finishedIds]))
     .execute();
   return units.length;
 }

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, routes } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import { nanoid } from 'nanoid';
 import type { ServerContext } from '../context';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { JobQueues } from '../jobs/job-queues';
 import { addMilliseconds } from '../runtime/clock';
@@ -56,7 +56,7 @@ function registerInboxRoutes({ api, db, live }: ServerContext): void {
       .updateTable('notices')
       .set({ read: true })
       .where(eb => eb.and({ userId, read: false }))
-      .where('id', '=', anyOf(body.ids))
+      .where('id', '=', matchAny(body.ids))
       .executeTakeFirstOrThrow();
     if (numUpdatedRows > 0n) live.invalidate([userId], 'notices');
     return {};

@@ -1,7 +1,7 @@
 import { routes } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 import { acquireLock, runTransaction, type Transaction } from '../db/transaction';
 import { ApiError } from '../http/api-error';
 import type { JobQueues } from '../jobs/job-queues';
@@ -30,7 +30,7 @@ export function startPushDelivery(
       .innerJoin('sessions', 'sessions.userId', 'notices.userId')
       .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
       .selectAll(['notices', 'pushTokens'])
-      .where('notices.id', '=', anyOf(batch.map(job => job.noticeId)))
+      .where('notices.id', '=', matchAny(batch.map(job => job.noticeId)))
       .where('notices.staleAt', '>', clock.now())
       .where(sql<boolean>`notices.topic <> all(users.muted_notice_topics)`)
       .execute();
@@ -82,7 +82,7 @@ export function startPushDelivery(
         .innerJoin('sessions', 'sessions.userId', 'notices.userId')
         .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
         .select(['notices.id as noticeId', 'pushTokens.sessionId'])
-        .where('notices.id', '=', anyOf(noticeIds))
+        .where('notices.id', '=', matchAny(noticeIds))
         .execute();
       await pushQueue.addJobs(transaction, pushJobs);
     },

@@ -8,7 +8,7 @@ import {
 } from '@hearthbeam/contract';
 import type { Selectable } from 'kysely';
 import type { RunAction } from '../automation/runs';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { ApiError } from '../http/api-error';
@@ -36,7 +36,7 @@ export function listSceneActions(
   return db
     .selectFrom('sceneActions')
     .selectAll()
-    .where('sceneId', '=', anyOf(sceneIds))
+    .where('sceneId', '=', matchAny(sceneIds))
     .orderBy('actionIndex')
     .execute();
 }
@@ -60,7 +60,7 @@ export async function loadRuns(db: Database, runIds: readonly string[]): Promise
     .innerJoin('scenes', 'scenes.id', 'runs.sceneId')
     .selectAll('runSteps')
     .select(['runs.startedAt', 'scenes.clientId as sceneClientId'])
-    .where('runId', '=', anyOf(runIds))
+    .where('runId', '=', matchAny(runIds))
     .orderBy('runSteps.id')
     .execute();
   return [...groupBy(rows, row => row.runId).values()].map(stepRows => {

@@ -2,7 +2,7 @@ import { groupBy, MINUTE_MS } from '@hearthbeam/contract';
 import { getNextRun } from '@hearthbeam/contract/next-run';
 import { BATCH_SIZE, type Engine } from '../automation/engine';
 import { createRuns, type RunRequest } from '../automation/runs';
-import { anyOf, updateRows } from '../db/set-queries';
+import { matchAny, updateRows } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import {
@@ -43,7 +43,7 @@ export async function claimDueSchedules(engine: Engine, transaction: Transaction
   const actions = await db
     .selectFrom('scheduleActions')
     .selectAll()
-    .where('scheduleId', '=', anyOf(scheduleIds))
+    .where('scheduleId', '=', matchAny(scheduleIds))
     .orderBy('actionIndex')
     .execute();
   const actionsByScheduleId = groupBy(actions, action => action.scheduleId);
@@ -70,7 +70,7 @@ export async function claimDueSchedules(engine: Engine, transaction: Transaction
 
   await db
     .deleteFrom('schedules')
-    .where('id', '=', anyOf(scheduleIds))
+    .where('id', '=', matchAny(scheduleIds))
     .where('isTimer', '=', true)
     .execute();
   await updateRows(

@@ -2,7 +2,7 @@ import type { Schedule } from '@hearthbeam/contract';
 import { formatLocalTime, getNextRun } from '@hearthbeam/contract/next-run';
 import { sql } from 'kysely';
 import type { Engine } from '../automation/engine';
-import { anyOf, updateRows } from '../db/set-queries';
+import { matchAny, updateRows } from '../db/set-queries';
 import type { Database } from '../db/database';
 import type { Transaction } from '../db/transaction';
 import type { ScheduleRow } from './schedule-rows';
@@ -21,7 +21,7 @@ export function listSchedulesByAppliance(
   const scheduleIds = db
     .selectFrom('scheduleActions')
     .select('scheduleId')
-    .where('applianceId', '=', anyOf(applianceIds));
+    .where('applianceId', '=', matchAny(applianceIds));
   return db
     .selectFrom('schedules')
     .selectAll()
@@ -39,7 +39,7 @@ async function disableSchedules(
 ): Promise<void> {
   if (schedules.length === 0) return;
   const { db } = transaction;
-  const ids = anyOf(schedules.map(schedule => schedule.id));
+  const ids = matchAny(schedules.map(schedule => schedule.id));
   await db.deleteFrom('schedules').where('id', '=', ids).where('isTimer', '=', true).execute();
   await db
     .updateTable('schedules')

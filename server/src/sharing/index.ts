@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, routes, type User } from '@hearthbeam/contract';
 import { sql } from 'kysely';
 import { requireUser } from '../account/users';
 import type { ServerContext } from '../context';
-import { anyOf } from '../db/set-queries';
+import { matchAny } from '../db/set-queries';
 import type { Transaction } from '../db/transaction';
 import { addMilliseconds } from '../runtime/clock';
 import {
@@ -57,7 +57,7 @@ export function startSharing(
     async releaseAppliances(transaction, applianceIds) {
       const rows = await transaction.db
         .deleteFrom('shareAppliances')
-        .where('applianceId', '=', anyOf(applianceIds))
+        .where('applianceId', '=', matchAny(applianceIds))
         .returning('shareId')
         .execute();
       if (rows.length === 0) return;

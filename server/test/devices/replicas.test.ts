@@ -95,7 +95,7 @@ test('a replica that shuts down stores the ack in flight and leaves the queue to
 });
 
 describe('during a database outage', () => {
-  async function withoutDatabase(work) {
+  async function runWithoutDatabase(work) {
     const { db } = connectDatabase(getDatabaseUrl('postgres'), () => undefined);
     const name = new URL(environment.databaseUrl).pathname.slice(1);
     await sql`alter database ${sql.id(name)} allow_connections false`.execute(db);
@@ -118,7 +118,7 @@ describe('during a database outage', () => {
     const { owner, hub, appliance } = home;
     const sent = await postWithHeldAck(home, POWER_ON);
     const queued = await owner.postCommand(appliance, POWER_OFF);
-    await withoutDatabase(async () => {
+    await runWithoutDatabase(async () => {
       hub.releaseHeldAcks();
       hub.sendHeartbeat();
       await expect(owner.postCommand(appliance, POWER_ON)).rejects.toMatchObject({ status: 503 });
@@ -132,7 +132,7 @@ describe('during a database outage', () => {
 
   test('a hub is told that the server is unavailable, not that it is locked out', async () => {
     const { hub } = await createHome(environment);
-    await withoutDatabase(() =>
+    await runWithoutDatabase(() =>
       expect(environment.connectHub(hub)).rejects.toThrow('Server unavailable'),
     );
   });

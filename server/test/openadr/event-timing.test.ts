@@ -28,17 +28,17 @@ function formatWindows(fields: object) {
     .join(' ');
 }
 
-function withPeriod(period: object) {
+function createEventWithPeriod(period: object) {
   return { intervalPeriod: { ...HOURLY_FROM_17, ...period } };
 }
 
-function withLevels(...levels: unknown[]) {
+function createEventWithLevels(...levels: unknown[]) {
   return { intervals: levels.map(level => createInterval([level])) };
 }
 
 test.each([
-  ["the event's duration is that of each interval", withLevels(1, 2, 3), '17:00-20:00'],
-  ['level 0 leaves a gap', withLevels(1, 0, 1), '17:00-18:00 19:00-20:00'],
+  ["the event's duration is that of each interval", createEventWithLevels(1, 2, 3), '17:00-20:00'],
+  ['level 0 leaves a gap', createEventWithLevels(1, 0, 1), '17:00-18:00 19:00-20:00'],
   [
     'several values split an interval',
     { intervals: [createInterval([0, 1, 1, 0])] },
@@ -66,36 +66,48 @@ test.each([
   ],
   [
     'a short top-level duration cuts the intervals',
-    { ...withLevels(1, 1), duration: 'PT90M' },
+    { ...createEventWithLevels(1, 1), duration: 'PT90M' },
     '17:00-18:30',
   ],
   [
     'a long top-level duration repeats them',
-    { ...withLevels(1, 0), duration: 'PT4H30M' },
+    { ...createEventWithLevels(1, 0), duration: 'PT4H30M' },
     '17:00-18:00 19:00-20:00 21:00-21:30',
   ],
   [
     'an event that starts at 0001-01-01 starts now',
-    withPeriod({ start: '0001-01-01' }),
+    createEventWithPeriod({ start: '0001-01-01' }),
     '12:00-13:00',
   ],
-  ['a past start joins partway', withPeriod({ start: '2027-07-01T11:30:00Z' }), '11:30-12:30'],
-  ['an event that has ended has no window', withPeriod({ start: '2027-07-01T11:00:00Z' }), ''],
-  ['an open-ended interval lasts 4 hours', withPeriod({ duration: 'P9999Y' }), '17:00-21:00'],
+  [
+    'a past start joins partway',
+    createEventWithPeriod({ start: '2027-07-01T11:30:00Z' }),
+    '11:30-12:30',
+  ],
+  [
+    'an event that has ended has no window',
+    createEventWithPeriod({ start: '2027-07-01T11:00:00Z' }),
+    '',
+  ],
+  [
+    'an open-ended interval lasts 4 hours',
+    createEventWithPeriod({ duration: 'P9999Y' }),
+    '17:00-21:00',
+  ],
   ['an open-ended repetition lasts 4 hours', { duration: 'P9999Y' }, '17:00-21:00'],
   [
     'an open-ended interval that began long ago lasts 4 hours from now',
-    withPeriod({ start: '2024-01-01T00:00:00Z', duration: 'P9999Y' }),
+    createEventWithPeriod({ start: '2024-01-01T00:00:00Z', duration: 'P9999Y' }),
     '12:00-16:00',
   ],
   [
     'the long form of a duration is read',
-    withPeriod({ duration: 'P0Y0M0DT2H0M0S' }),
+    createEventWithPeriod({ duration: 'P0Y0M0DT2H0M0S' }),
     '17:00-19:00',
   ],
   [
     'a space, lower case and an offset are read',
-    withPeriod({ start: ' 2027-07-01 19:00:00.000+02:00', duration: 'pt1h' }),
+    createEventWithPeriod({ start: ' 2027-07-01 19:00:00.000+02:00', duration: 'pt1h' }),
     '17:00-18:00',
   ],
   [
@@ -113,20 +125,28 @@ test.each([
 
 test.each([
   ['no timing', { intervalPeriod: null }, 'has no start'],
-  ['no duration', withPeriod({ duration: null }), 'has a duration'],
-  ['a start without an offset', withPeriod({ start: '2027-07-01T17:00:00' }), 'UTC offset'],
-  ['a date that does not exist', withPeriod({ start: '2027-02-30T17:00:00Z' }), 'RFC 3339'],
-  ['a negative duration', withPeriod({ duration: '-PT1H' }), 'not negative'],
-  ['a level of 4', withLevels(4), 'from 0 to 3'],
+  ['no duration', createEventWithPeriod({ duration: null }), 'has a duration'],
+  [
+    'a start without an offset',
+    createEventWithPeriod({ start: '2027-07-01T17:00:00' }),
+    'UTC offset',
+  ],
+  [
+    'a date that does not exist',
+    createEventWithPeriod({ start: '2027-02-30T17:00:00Z' }),
+    'RFC 3339',
+  ],
+  ['a negative duration', createEventWithPeriod({ duration: '-PT1H' }), 'not negative'],
+  ['a level of 4', createEventWithLevels(4), 'from 0 to 3'],
   ['no level', { intervals: [createInterval([])] }, 'from 0 to 3'],
   [
     'an interval after one without an end',
-    { ...withLevels(1, 1), ...withPeriod({ duration: 'P9999Y' }) },
+    { ...createEventWithLevels(1, 1), ...createEventWithPeriod({ duration: 'P9999Y' }) },
     'has no start',
   ],
   [
     'millions of repeats',
-    { ...withPeriod({ duration: 'PT1S' }), duration: 'P10Y' },
+    { ...createEventWithPeriod({ duration: 'PT1S' }), duration: 'P10Y' },
     'more than 10000',
   ],
 ])('an event with %s is refused', (_title, fields, cause) => {

@@ -7,7 +7,7 @@ import { getDeviceServices } from './device-services';
 import { useHomesStore } from './homes.store';
 
 /** The returned function resolves once the homes store shows the result of `save`. */
-function withHomesRefresh<Args extends unknown[]>(
+function addHomesRefresh<Args extends unknown[]>(
   save: (...args: Args) => Promise<unknown>,
 ): (...args: Args) => Promise<void> {
   return async (...args) => {
@@ -17,13 +17,13 @@ function withHomesRefresh<Args extends unknown[]>(
 }
 
 export const { restartHub } = hubsService;
-export const updateHub = withHomesRefresh(hubsService.updateHub);
-export const deleteHub = withHomesRefresh(hubsService.deleteHub);
-export const createAppliance = withHomesRefresh(appliancesService.createAppliance);
-export const updateAppliance = withHomesRefresh(appliancesService.updateAppliance);
-export const createLearnedKey = withHomesRefresh(appliancesService.createLearnedKey);
-export const updateLearnedKey = withHomesRefresh(appliancesService.updateLearnedKey);
-export const deleteLearnedKey = withHomesRefresh(appliancesService.deleteLearnedKey);
+export const updateHub = addHomesRefresh(hubsService.updateHub);
+export const deleteHub = addHomesRefresh(hubsService.deleteHub);
+export const createAppliance = addHomesRefresh(appliancesService.createAppliance);
+export const updateAppliance = addHomesRefresh(appliancesService.updateAppliance);
+export const createLearnedKey = addHomesRefresh(appliancesService.createLearnedKey);
+export const updateLearnedKey = addHomesRefresh(appliancesService.updateLearnedKey);
+export const deleteLearnedKey = addHomesRefresh(appliancesService.deleteLearnedKey);
 
 export function createPairingFlow(
   options: Pick<PairingOptions, 'existingHub' | 'onStateChange' | 'onSendError'>,

@@ -1,6 +1,6 @@
 import { groupBy, type KeyRole } from '@hearthbeam/contract';
 import { createBrandMatcher, normalizeBrand } from '../brands';
-import { sumBy, uniqueBy } from '../collections';
+import { sumBy, deduplicateBy } from '../collections';
 import type { Candidate, KeyMatch, TypeLibrary } from '../types';
 import { decodeKeyCodes } from './decode';
 import {
@@ -154,7 +154,7 @@ export function createKeyLibrary(
 
     return rankGroups(sortByScore(sets, getScore), set => set.powerCode).map(group => {
       // One code toggles some appliances and only switches others on. The likelier meaning leads.
-      const ranked = uniqueBy(
+      const ranked = deduplicateBy(
         rankGroups(group, set => set.powerRole).flat(),
         set => set.secondKeyCode,
       );
@@ -190,11 +190,13 @@ export function createKeyLibrary(
       ...addressGuesses,
       ...(exactMatches.length > 0 ? [] : powerGuesses),
     ];
-    return uniqueBy(matches, match => match.secondKeyCode).map(({ codeSet, protocol, role }) => ({
-      codeSet,
-      protocol,
-      key: role,
-    }));
+    return deduplicateBy(matches, match => match.secondKeyCode).map(
+      ({ codeSet, protocol, role }) => ({
+        codeSet,
+        protocol,
+        key: role,
+      }),
+    );
   }
 
   return { brands, groupByPowerCode, identify };

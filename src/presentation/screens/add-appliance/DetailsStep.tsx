@@ -46,7 +46,7 @@ export function DetailsStep({ header, target, onSave }: DetailsStepProps): React
   const power = useController({ control, name: 'power' });
   const [submit, isSaving] = useFormSubmit(form, onSave);
 
-  function save(): void {
+  function saveAppliance(): void {
     // The keyboard would cover an error under the power question.
     Keyboard.dismiss();
     submit();
@@ -56,7 +56,7 @@ export function DetailsStep({ header, target, onSave }: DetailsStepProps): React
     <FlowScreen
       {...header}
       hasChanges={Boolean(dirtyFields.name || dirtyFields.room)}
-      footer={<Button label="Save" loading={isSaving} onPress={save} />}
+      footer={<Button label="Save" loading={isSaving} onPress={saveAppliance} />}
     >
       <StepHeading title="Name your appliance" message="This is how it will appear on Home." />
       <Card>

@@ -59,7 +59,8 @@ export function WifiStep({
   const [networkKind, ssid] = useWatch({ control, name: ['networkKind', 'ssid'] });
   const isTyped = networkKind === 'typed';
   const selected = isTyped ? undefined : networks?.find(network => network.ssid === ssid);
-  const submit = (): void => void form.handleSubmit(credentials => onSubmit(credentials))();
+  const submitCredentials = (): void =>
+    void form.handleSubmit(credentials => onSubmit(credentials))();
 
   function selectNetwork(network: WifiNetwork | null): void {
     const listedKind = network?.isSecured ? 'secured' : 'open';
@@ -81,7 +82,7 @@ export function WifiStep({
       autoFocus={!isTyped}
       secureTextEntry
       returnKeyType="go"
-      onSubmitEditing={submit}
+      onSubmitEditing={submitCredentials}
     />
   );
   const canSubmit = networks !== null && (isTyped || selected !== undefined);
@@ -90,7 +91,7 @@ export function WifiStep({
       {...header}
       // Remounting scrolls to the top, where the selected network stays clear of the keyboard.
       key={isTyped ? '' : selected?.ssid}
-      footer={<Button label="Connect" disabled={!canSubmit} onPress={submit} />}
+      footer={<Button label="Connect" disabled={!canSubmit} onPress={submitCredentials} />}
     >
       <StepHeading
         title="Choose your Wi-Fi"
