@@ -42,9 +42,13 @@ test('a command that could not reach the server is not sent later', async ({
   const tv = await account.addAppliance(hub, { type: 'tv' });
   await openApp(page, account);
   await expectCardText(page, tv.name, 'Off');
-  await page.waitForLoadState('networkidle');
 
-  await page.route(`${stack.apiUrl}/**`, route => route.abort());
+  // The outage starts with the command, because an earlier failed refresh would disable the button.
+  let isServerUnreachable = false;
+  await page.route(`${stack.apiUrl}/**`, route => {
+    if (route.request().url().endsWith('/commands')) isServerUnreachable = true;
+    return isServerUnreachable ? route.abort() : route.continue();
+  });
   await getButton(page, 'Turn on TV').click();
   await expect(
     page.getByText("Can't reach Hearthbeam. Showing the last known state."),

@@ -60,9 +60,12 @@ test("a 401 returns to Sign in, and the next user sees nothing of the previous o
   await page.routeWebSocket(/socket\.io/, socket => socket.close());
   await openApp(page, account);
   await expect(getCard(page, 'TV')).toBeVisible();
-  await page.waitForLoadState('networkidle');
 
-  await account.call(routes.signOut);
+  // The session ends with the command, because an earlier refresh would get the 401 before the tap.
+  await page.route('**/commands', async route => {
+    await account.call(routes.signOut);
+    await route.continue();
+  });
   await getButton(page, 'Turn on TV').click();
   await expect(page.getByText("You've been signed out.")).toBeVisible();
 
